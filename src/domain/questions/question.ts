@@ -47,6 +47,8 @@ export const questionSchema = z.object({
   questionAudioUrl: textSchema.nullable(),
   answerAudioUrl: textSchema.nullable(),
   videoUrl: textSchema.nullable(),
+  /** The combined size of the three media files. */
+  mediaByteCount: z.int().nonnegative().optional(),
   rubric: rubricSchema.optional(),
   coaching: coachingSchema.optional(),
 });
