@@ -1,0 +1,20 @@
+import type { z } from 'zod';
+
+import { InputError } from './run-script';
+
+/** Validates one record of a file. Each line of an error names `location`, the field and its value. */
+export function parseRecord<Schema extends z.ZodType>(
+  record: unknown,
+  schema: Schema,
+  location: string,
+): z.output<Schema> {
+  const result = schema.safeParse(record, { reportInput: true });
+  if (result.success) {
+    return result.data;
+  }
+  const lines = result.error.issues.map(({ path, input, message }) => {
+    const field = path.length === 0 ? '' : `${path.join('.')} (${JSON.stringify(input)})`;
+    return [location, field, message].filter(Boolean).join(': ');
+  });
+  throw new InputError(lines.join('\n'));
+}
