@@ -1,0 +1,65 @@
+import { isTokenMatched, type Match } from './match';
+import type { Token } from './tokenize-transcript';
+import { AUXILIARY_VERBS } from '../text/word-classes';
+
+/** A negator reaches over this many unrelated content words: "did not want freedom". */
+const MAX_SKIPPED_CONTENT_COUNT = 1;
+const CONDITION_WORDS = ['if', 'when'];
+
+export interface NegationContext {
+  tokens: Token[];
+  negators: Token[];
+  /** Every match in the transcript. A negator applies to the first one after it. */
+  matches: Match[];
+}
+
+/** The negators that deny something. "If he cannot serve" states a condition instead. */
+export function findNegators(tokens: Token[]): Token[] {
+  return tokens.filter(
+    ({ role, isEcho, clauseIndex }) =>
+      role === 'negator' &&
+      !isEcho &&
+      !tokens.some(
+        (token) => token.clauseIndex === clauseIndex && CONDITION_WORDS.includes(token.text),
+      ),
+  );
+}
+
+/** "It is not the President." */
+function negatesForward(negator: Token, match: Match, context: NegationContext): boolean {
+  const target = context.tokens.slice(negator.index).find((token) => match.tokens.includes(token));
+  if (target?.clauseIndex !== negator.clauseIndex) {
+    return false;
+  }
+  const hasCloserTarget = context.matches.some(
+    (other) => other.first >= negator.index && other.last < target.index,
+  );
+  const skippedTokens = context.tokens.slice(negator.index + 1, target.index);
+  const skippedContentCount = skippedTokens.filter(({ role }) => role === 'content').length;
+  return !hasCloserTarget && skippedContentCount <= MAX_SKIPPED_CONTENT_COUNT;
+}
+
+/** "The President does not sign bills": the predicate only repeats the question. */
+function negatesSubject(
+  negator: Token,
+  match: Match,
+  { tokens, matches }: NegationContext,
+): boolean {
+  const verb = tokens[match.last + 1];
+  if (negator.index !== match.last + 2 || !verb || !AUXILIARY_VERBS.has(verb.text)) {
+    return false;
+  }
+  return tokens
+    .slice(negator.index + 1)
+    .filter(({ clauseIndex }) => clauseIndex === negator.clauseIndex)
+    .every((token) => token.role !== 'content' && !isTokenMatched(token, matches));
+}
+
+/** A negator that is part of `match` ("No one is above the law") does not negate it. */
+export function isNegated(match: Match, context: NegationContext): boolean {
+  return context.negators.some(
+    (negator) =>
+      !match.tokens.includes(negator) &&
+      (negatesForward(negator, match, context) || negatesSubject(negator, match, context)),
+  );
+}
