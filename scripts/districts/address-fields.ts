@@ -1,0 +1,20 @@
+import { z } from 'zod';
+
+import { jurisdictionCodeSchema } from '@/domain/officeholders/jurisdictions';
+
+const fieldSchema = z
+  .union([z.string(), z.number()], 'expected a string or a number')
+  .transform((value) => String(value).trim());
+
+export const integerFieldSchema = fieldSchema
+  .pipe(z.string().regex(/^\d+$/, 'expected a whole number without separators'))
+  .transform(Number);
+
+export const districtFieldSchema = integerFieldSchema.transform(String);
+
+export const stateFieldSchema = z.string().trim().toUpperCase().pipe(jurisdictionCodeSchema);
+
+/** Restores the leading zeros that a spreadsheet or a JSON number drops. */
+export const zipFieldSchema = fieldSchema.transform((text) =>
+  /^\d{3,4}$/.test(text) ? text.padStart(5, '0') : text,
+);
