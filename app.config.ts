@@ -6,6 +6,7 @@ import { version } from './package.json';
 const APPLICATION_ID = 'org.civicsaloud.app';
 const BACKGROUND_COLOR = '#F7F7FA';
 const BRAND_COLOR = '#3D56D6';
+const ICON_BACKGROUND_COLOR = '#FFC800';
 
 const MICROPHONE_USAGE =
   'Civics Aloud uses the microphone to hear your practice answers. Your voice is not saved and never leaves this device.';
@@ -49,7 +50,7 @@ const config: ExpoConfig = {
     versionCode: 1,
     adaptiveIcon: {
       foregroundImage: resolveProjectPath('assets/app/adaptive-icon-foreground.png'),
-      backgroundColor: BRAND_COLOR,
+      backgroundColor: ICON_BACKGROUND_COLOR,
     },
     // A backup would upload the stored transcripts.
     allowBackup: false,
