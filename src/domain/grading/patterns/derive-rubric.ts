@@ -15,8 +15,8 @@ const NO_OFFICE_PATTERNS = [
   'not have, not get, have no, not exist, there is no, there is not, not state, no state, zero',
 ];
 
-/** Near misses that contain a right answer or stand beside one, whatever the question. */
-const GENERAL_WRONG_ANSWERS = [{ pattern: `${ANY_NUMBER}, vice president, west virginia` }];
+/** Wrong answers that contain a right one. */
+const NEAR_MISSES = { pattern: 'vice president, west virginia, white house' };
 
 const SURNAME_PARTICLES = createWordSet('de del la le van von der mc saint');
 
@@ -46,7 +46,7 @@ function listDynamicPatterns(answer: DynamicAnswer): string[] {
 
 function createKeywordPattern(answer: string): string {
   const words = uniq(normalizeText(removeOptionalWords(answer)));
-  const keywords = words.filter((word) => word === 'one' || !isFunctionWord(word));
+  const keywords = words.filter((word) => word !== 'america' && !isFunctionWord(word));
   return (keywords.length > 0 ? keywords : words).join(' + ');
 }
 
@@ -59,7 +59,7 @@ function compileAnswers(answers: RubricAnswer[], wrongAnswers: WrongFact[]): Rub
 export function deriveKeywordRubric(answers: string[]): Rubric {
   return compileAnswers(
     answers.map((text) => ({ text, patterns: [createKeywordPattern(text)] })),
-    GENERAL_WRONG_ANSWERS,
+    answers.length === 1 ? [NEAR_MISSES, { pattern: ANY_NUMBER }] : [NEAR_MISSES],
   );
 }
 

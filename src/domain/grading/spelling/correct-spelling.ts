@@ -44,7 +44,7 @@ function joinFragments(
   lexicon: Lexicon,
 ): string | undefined {
   const text = fragments.join('');
-  if (text.length < MIN_JOINED_LENGTH) {
+  if (text.length < MIN_JOINED_LENGTH || fragments.every((word) => lexicon.words.has(word))) {
     return undefined;
   }
   if (lexicon.words.has(text)) {

@@ -50,8 +50,8 @@ const IRREGULAR_FORMS = {
   write: 'wrote written',
 };
 
-/** The stemmer would equate communism with community, and "use" with "us". */
-const UNSTEMMED_PATTERN = /ism$|^(news|use|one)$/;
+/** The stemmer would equate "communism" with "community", and "Declaration" with "declared". */
+const UNSTEMMED_PATTERN = /ism$|^(declaration|news|use|one)$/;
 
 const getBaseForms = once(
   () =>

@@ -1,8 +1,8 @@
 /** Withdraws what came before it. */
-export const CORRECTION_MARKER = '<correction>';
+export const CORRECTION_MARKER = '[correction]';
 /** Introduces either a correction or a clarification. */
-export const REPHRASE_MARKER = '<rephrase>';
-export const GIVE_UP_MARKER = '<give-up>';
+export const REPHRASE_MARKER = '[rephrase]';
+export const GIVE_UP_MARKER = '[give-up]';
 
 const FILLERS = `um, umm, ummm, uhm, uh, uhh, uhhh, er, erm, eh, ehh, em, ah, ahh, oh, hm, hmm, hmmm,
   mm, mmm, you know, thank you, thanks officer, excuse me`;
@@ -27,7 +27,7 @@ const HEDGES = `not sure, not so sure, not too sure, not very sure, not really s
 export const PHRASE_REPLACEMENTS: Record<string, string> = {
   '': [FILLERS, THINKING_ALOUD, HEDGES].join(),
   [CORRECTION_MARKER]: `no wait, wait no, no no, no no no, no sorry, sorry no, no i mean, oh no,
-    no actually, actually no, nope, scratch that, correction, i meant, or rather, my mistake, oops,
+    no actually, actually no, nope, scratch that, i meant, or rather, my mistake, oops,
     that wrong, thats wrong, that is wrong, that not right, thats not right, that is not right,
     that not it, thats not it, i take that back, i take it back, i change my answer, never mind,
     change my answer, let me change, let me correct, forget that, on second thought`,
@@ -69,7 +69,7 @@ export const PHRASE_REPLACEMENTS: Record<string, string> = {
   'world war 1': 'wwi, ww i, world war i, world war won, world war l',
   'world war 2': 'wwii, wwll, world war ll, world war to, world war too',
   'world war maybe': 'world war i think, world war i guess, world war i believe',
-  'second world war': 'second world war',
+  ussr: 'u s s r',
   'september 11': 'nine eleven, 911, 9 11',
   'vice president': 'vp, v p, veep',
   government: 'govt',
