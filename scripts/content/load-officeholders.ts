@@ -2,7 +2,6 @@ import path from 'node:path';
 
 import type { Officeholder } from '@/domain/officeholders/officeholder';
 
-import { PUBLIC_DIRECTORY } from '../lib/content-paths';
 import { assertFeedIsNotOlder } from '../officeholders/assert-feed-is-not-older';
 import { buildFeed } from '../officeholders/build-feed';
 import { readSourceRows } from '../officeholders/source-rows';
@@ -10,7 +9,7 @@ import { readSourceRows } from '../officeholders/source-rows';
 /** Builds the feed that replaces the one in `publicDirectory`. */
 export function loadOfficeholders(
   sourceDirectory: string,
-  publicDirectory = PUBLIC_DIRECTORY,
+  publicDirectory: string,
 ): Officeholder[] {
   const feed = buildFeed(readSourceRows(sourceDirectory));
   assertFeedIsNotOlder(feed, path.join(publicDirectory, 'officeholders.json'));

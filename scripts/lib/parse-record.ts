@@ -1,3 +1,4 @@
+import { get } from 'es-toolkit/compat';
 import type { z } from 'zod';
 
 import { InputError } from './run-script';
@@ -8,12 +9,13 @@ export function parseRecord<Schema extends z.ZodType>(
   schema: Schema,
   location: string,
 ): z.output<Schema> {
-  const result = schema.safeParse(record, { reportInput: true });
+  const result = schema.safeParse(record);
   if (result.success) {
     return result.data;
   }
-  const lines = result.error.issues.map(({ path, input, message }) => {
-    const field = path.length === 0 ? '' : `${path.join('.')} (${JSON.stringify(input)})`;
+  const lines = result.error.issues.map(({ path, message }) => {
+    const field =
+      path.length === 0 ? '' : `${path.join('.')} (${JSON.stringify(get(record, path))})`;
     return [location, field, message].filter(Boolean).join(': ');
   });
   throw new InputError(lines.join('\n'));

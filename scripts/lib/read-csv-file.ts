@@ -34,7 +34,7 @@ export function parseCsv<Schema extends z.ZodObject>(
       columns: (header: string[]) => parseHeader(header, Object.keys(rowSchema.shape), filePath),
       delimiter: [',', ';', '\t'],
       record_delimiter: ['\r\n', '\n', '\r'],
-      // The last column is a note, in which a spreadsheet quotes only its own delimiter.
+      // A spreadsheet quotes only its own delimiter, so a final note column may hold the others.
       ignore_last_delimiters: true,
       relax_column_count_less: true,
       skip_records_with_empty_values: true,

@@ -4,12 +4,13 @@ import { officeholderFeedSchema, type Officeholder } from '@/domain/officeholder
 import { listSurnameForms } from '@/domain/officeholders/person-name';
 
 import { applyCorrections } from './apply-corrections';
+import { assertNoGovernorInCongress } from './assert-no-governor-in-congress';
 import type { CapitalRow, NationalRow, Party, SourceRows, TermRow } from './source-rows';
 import { InputError } from '../lib/run-script';
 
 const PARTY_FORMS: Record<Party, string[]> = {
   Democratic: ['Democratic Party', 'Democrat', 'Democrats'],
-  Republican: ['Republican Party', 'Republicans', 'GOP', 'Grand Old Party'],
+  Republican: ['Republican Party', 'Republicans', 'GOP', 'G O P', 'Grand Old Party'],
 };
 
 function createTermRecord(row: TermRow): Officeholder {
@@ -53,6 +54,7 @@ function createCapitalRecord(row: CapitalRow): Officeholder {
 /** Builds the feed and validates it as the app validates a download. */
 export function buildFeed(rows: SourceRows): Officeholder[] {
   const congress = applyCorrections(rows.congress, rows.congressCorrections);
+  assertNoGovernorInCongress(rows.governors, congress);
   const records = [
     ...[...rows.nationalOffices, ...rows.governors, ...congress].map(createPersonRecord),
     ...rows.nationalOffices.flatMap(createPartyRecords),

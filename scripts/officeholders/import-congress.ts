@@ -7,7 +7,14 @@ import { getCalendarDate, type CalendarDate } from '@/domain/calendar/calendar-d
 
 import { buildFeed } from './build-feed';
 import { readLegislators } from './read-legislators';
-import { getSourcePath, LIST_SEPARATOR, readSourceRows, type TermRow } from './source-rows';
+import {
+  getSourcePath,
+  LIST_SEPARATOR,
+  readSourceRows,
+  termRowSchema,
+  type TermRow,
+} from './source-rows';
+import { parseCsv } from '../lib/read-csv-file';
 
 const COLUMNS: (keyof TermRow)[] = [
   'role',
@@ -21,15 +28,12 @@ const COLUMNS: (keyof TermRow)[] = [
   'as_of',
 ];
 
-function writeCongress(sourceDirectory: string, congress: TermRow[]): void {
+function formatCsv(congress: TermRow[]): string {
   const records = congress.map((row) => ({
     ...row,
     other_first_names: row.other_first_names.join(LIST_SEPARATOR),
   }));
-  writeFileSync(
-    getSourcePath(sourceDirectory, 'congress.csv'),
-    stringify(records, { header: true, columns: COLUMNS }),
-  );
+  return stringify(records, { header: true, columns: COLUMNS });
 }
 
 /**
@@ -49,7 +53,8 @@ export function importCongress(
     return;
   }
   const importDate = asOf ?? getCalendarDate(statSync(inputPath).mtimeMs);
-  const congress = members.map((member) => ({ ...member, as_of: importDate }));
-  buildFeed({ ...rows, congress });
-  writeCongress(sourceDirectory, congress);
+  const csvText = formatCsv(members.map((member) => ({ ...member, as_of: importDate })));
+  // Throws before the write if the content build would refuse the new file.
+  buildFeed({ ...rows, congress: parseCsv(csvText, termRowSchema, 'the new congress.csv') });
+  writeFileSync(getSourcePath(sourceDirectory, 'congress.csv'), csvText);
 }

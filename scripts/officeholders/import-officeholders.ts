@@ -30,7 +30,7 @@ runScript(() => {
   importCongress(inputDirectory, SOURCE_DIRECTORY, asOf);
   writePublicContent(SOURCE_DIRECTORY, PUBLIC_DIRECTORY);
 
-  const feed = loadOfficeholders(SOURCE_DIRECTORY);
+  const feed = loadOfficeholders(SOURCE_DIRECTORY, PUBLIC_DIRECTORY);
   const vacancies = listVacancies(selectCurrentOfficeholders(feed, today));
   console.log(`Wrote ${feed.length} records as of ${getFeedDate(feed)} to ${PUBLIC_DIRECTORY}.`);
   console.log(`Seats with no known holder on ${today}: ${vacancies.join(', ') || 'none'}.`);

@@ -52,8 +52,8 @@ function splitAtSurname(fullName: string, surname: string): NameParts | null {
   return { firstNames: name.slice(0, -surname.length - 1), surname: name.slice(-surname.length) };
 }
 
-function listWordsWithoutInitials(names: string): string[] {
-  return names.split(/[\s"()]+/).filter((word) => word !== '' && !INITIAL_PATTERN.test(word));
+function splitNames(names: string): string[] {
+  return names.split(/[\s"()]+/).filter((word) => word !== '');
 }
 
 /** The title of a member's Wikipedia article is the name in common use: Chuck, not Charles E. */
@@ -62,13 +62,15 @@ function getCommonName({ id, name }: Legislator): NameParts {
     firstNames: name.nickname || name.first.replace(PARENTHESES_PATTERN, ''),
     surname: name.last,
   };
-  return { firstNames: listWordsWithoutInitials(firstNames).join(' ') || firstNames, surname };
+  const wordsWithoutInitials = splitNames(firstNames).filter((word) => !INITIAL_PATTERN.test(word));
+  return { firstNames: wordsWithoutInitials.join(' ') || firstNames, surname };
 }
 
+/** Includes initials, since a user may learn "Charles E. Schumer" from senate.gov. */
 function listFirstNames({ name }: Legislator): string[] {
   const officialName = splitAtSurname(name.official_full ?? '', name.last);
   const nameFields = [name.first, name.middle, name.nickname, officialName?.firstNames];
-  return uniq(listWordsWithoutInitials(nameFields.join(' ')));
+  return uniq(splitNames(nameFields.join(' ')));
 }
 
 function createRow(legislator: Legislator): MemberRow {

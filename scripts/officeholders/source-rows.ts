@@ -2,7 +2,6 @@ import { camelCase, capitalize } from 'es-toolkit';
 import path from 'node:path';
 import { z } from 'zod';
 
-import { displayNameSchema } from '@/domain/officeholders/officeholder';
 import { roleSchema } from '@/domain/questions/question';
 
 import { readCsvFile } from '../lib/read-csv-file';
@@ -11,6 +10,9 @@ export const LIST_SEPARATOR = '|';
 
 const cellSchema = z.string().transform((text) => text.normalize().replace(/\s+/g, ' ').trim());
 const requiredCellSchema = cellSchema.pipe(z.string().min(1, 'must not be empty'));
+const nameSchema = z
+  .string()
+  .regex(/^[\p{L} .'’-]+$/u, 'expected only letters, spaces, periods, apostrophes and hyphens');
 const dateSchema = z.iso.date('expected a date in the format YYYY-MM-DD');
 const dateCellSchema = cellSchema.pipe(dateSchema);
 const listCellSchema = cellSchema.transform((text) =>
@@ -22,7 +24,7 @@ const listCellSchema = cellSchema.transform((text) =>
 
 const commonRowSchema = z.object({
   jurisdiction: requiredCellSchema.transform((code) => code.toUpperCase()),
-  name: requiredCellSchema.pipe(displayNameSchema),
+  name: requiredCellSchema.pipe(nameSchema),
   source: requiredCellSchema,
   as_of: dateCellSchema,
 });
@@ -30,7 +32,7 @@ const commonRowSchema = z.object({
 const capitalRowSchema = commonRowSchema.extend({ accepted_forms: listCellSchema });
 export type CapitalRow = z.infer<typeof capitalRowSchema>;
 
-const termRowSchema = commonRowSchema
+export const termRowSchema = commonRowSchema
   .extend({
     role: cellSchema.transform(camelCase).pipe(roleSchema),
     surname: requiredCellSchema,

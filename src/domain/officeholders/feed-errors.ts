@@ -61,7 +61,7 @@ function findSeatCountErrors(termsByOffice: TermsByOffice, offices: Office[]): s
     );
     const minSeatCount = MIN_SEAT_COUNTS[role];
     return seatCount < minSeatCount
-      ? `${role}: expected records for at least ${minSeatCount} seats, received ${seatCount}`
+      ? `${role}: the count of seats with a record (${seatCount}) is below ${minSeatCount}`
       : [];
   });
 }

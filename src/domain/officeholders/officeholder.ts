@@ -6,7 +6,7 @@ import { roleSchema, textSchema, type Role } from '@/domain/questions/question';
 import { findFeedErrors } from './feed-errors';
 import { isInOffice } from './term';
 
-export const displayNameSchema = textSchema.regex(
+const displayNameSchema = textSchema.regex(
   /^[^()]*$/,
   'must not contain parentheses, which mark optional words',
 );
@@ -24,7 +24,7 @@ const officeholderSchema = z.object({
   termStart: calendarDateSchema.optional(),
   /** The first date on which the record no longer applies. */
   termEnd: calendarDateSchema.optional(),
-  /** A person's given names, middle names and nicknames. */
+  /** A person's given names, middle names, initials and nicknames. */
   firstNames: nameFormsSchema.optional(),
   /** Each form of a person's surname that is correct alone. */
   surnames: nameFormsSchema.min(1).optional(),
