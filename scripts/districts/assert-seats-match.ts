@@ -9,9 +9,9 @@ export function assertSeatsMatch({ zctaRows, nonZctaRows, rangeRows }: InputRows
     .filter(({ role }) => role === 'representative')
     .map(({ jurisdiction }) => jurisdiction);
   const zipBySeat = new Map(
-    [...zctaRows, ...nonZctaRows, ...rangeRows]
-      .filter(({ district }) => district !== '')
-      .map(({ zip, state, district }) => [formatHouseSeat(state, district), zip]),
+    [...zctaRows, ...nonZctaRows, ...rangeRows].flatMap(({ zip, state, district }) =>
+      district === null ? [] : [[formatHouseSeat(state, district), zip]],
+    ),
   );
   for (const [seat, zip] of zipBySeat) {
     if (!houseSeats.includes(seat)) {

@@ -8,6 +8,7 @@ import { normalizeStreetName } from '@/domain/districts/street-name';
 import {
   districtFieldSchema,
   integerFieldSchema,
+  optionalDistrictFieldSchema,
   stateFieldSchema,
   zipFieldSchema,
 } from './address-fields';
@@ -25,8 +26,8 @@ const areaRowSchema = z.object({
 const zctaRowSchema = areaRowSchema.extend({ population: integerFieldSchema });
 export type ZctaRow = z.infer<typeof zctaRowSchema>;
 
-/** `district` is an estimate, and is empty where none exists. */
-const nonZctaRowSchema = areaRowSchema.extend({ district: districtFieldSchema.or(z.literal('')) });
+/** `district` is an estimate, and is null where none exists. */
+const nonZctaRowSchema = areaRowSchema.extend({ district: optionalDistrictFieldSchema });
 export type NonZctaRow = z.infer<typeof nonZctaRowSchema>;
 
 const rangeRowSchema = areaRowSchema

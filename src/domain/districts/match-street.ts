@@ -12,10 +12,11 @@ function isQualifier(word: string): boolean {
 }
 
 /** Drops a unit or a city that no comma separates: `MAIN ST NW 4B` becomes `MAIN ST NW`. */
-function removeTrailingWords(typedWords: string[]): string[] {
-  const typeIndex = typedWords.findIndex((word, index) => index > 0 && TYPE_WORDS.has(word));
-  const endIndex = typedWords.findIndex((word, index) => index > typeIndex && !isQualifier(word));
-  return typeIndex === -1 || endIndex === -1 ? typedWords : typedWords.slice(0, endIndex);
+function removeTrailingWords(typedName: string): string {
+  const words = typedName.split(' ');
+  const typeIndex = words.map((word) => TYPE_WORDS.has(word)).lastIndexOf(true);
+  const endIndex = words.findIndex((word, index) => index > typeIndex && !isQualifier(word));
+  return typeIndex === -1 || endIndex === -1 ? typedName : words.slice(0, endIndex).join(' ');
 }
 
 /** True when `typedWords` is the street's name without some qualifiers: `MAIN` for `N MAIN ST`. */
@@ -23,20 +24,19 @@ function isShortForm(typedWords: string[], street: Street): boolean {
   const words = street.name
     .split(' ')
     .filter((word) => typedWords.includes(word) || !isQualifier(word));
-  return words.join(' ') === typedWords.join(' ');
+  return words.join(' ') === typedWords.join(' ') && !words.every(isQualifier);
 }
 
-function findMatchingStreets(streetName: string, streets: Street[]): Street[] {
-  const exactMatch = streets.find(({ name }) => name === streetName);
-  if (exactMatch) {
-    return [exactMatch];
-  }
-  const typedWords = streetName.split(' ');
-  const matchLists = [typedWords, removeTrailingWords(typedWords)]
-    // Qualifiers alone identify no street: `AVE` is no short form of `AVE N`.
-    .filter((words) => !words.every(isQualifier))
-    .map((words) => streets.filter((street) => isShortForm(words, street)));
-  return matchLists.find((matches) => matches.length > 0) ?? [];
+/** An exact name excludes the streets for which it is only a short form. */
+function findStreetsByName(typedName: string, streets: Street[]): Street[] {
+  const exactMatch = streets.find(({ name }) => name === typedName);
+  const typedWords = typedName.split(' ');
+  return exactMatch ? [exactMatch] : streets.filter((street) => isShortForm(typedWords, street));
+}
+
+function findMatchingStreets(typedName: string, streets: Street[]): Street[] {
+  const matches = findStreetsByName(typedName, streets);
+  return matches.length > 0 ? matches : findStreetsByName(removeTrailingWords(typedName), streets);
 }
 
 function isInRange(houseNumber: number | null, { parity, from, to }: NumberRange): boolean {
@@ -59,9 +59,6 @@ function findDistrict({ segments }: Street, houseNumber: number | null): string 
 
 /** The district of `address`, or null unless every street that it may mean gives the same one. */
 export function findStreetDistrict(address: StreetAddress, streets: Street[]): string | null {
-  if (address.streetName === '') {
-    return null;
-  }
   const matchingStreets = findMatchingStreets(address.streetName, streets);
   return getOnlyDistrict(
     matchingStreets.map((street) => findDistrict(street, address.houseNumber)),

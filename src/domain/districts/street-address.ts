@@ -1,6 +1,9 @@
 import { normalizeDigits } from './normalize-digits';
 import { normalizeStreetName } from './street-name';
 
+/** The sign in "#12 Main St" and "No. 12 Main St". */
+const NUMBER_SIGN_PATTERN = /^ ?(?:#|no\.?) ?(?=\d+ [a-z])/i;
+
 /** "Apt. 4B", "Suite #200", "Unit C", "#4". */
 const UNIT_PATTERN =
   /(?:#|\b(?:apartment|apt|building|bldg|floor|fl|lot|room|rm|spc|suite|ste|trlr|unit))[\s.#]*(?:[a-z]?-?\d[\w-]*|\b[a-z]\b)/gi;
@@ -20,6 +23,7 @@ export function parseStreetAddress(text: string): StreetAddress {
   // NFKC would join the numerator of "12½" to the house number.
   const address = normalizeDigits(text.replace(/½/g, ''))
     .replace(/\s+/g, ' ')
+    .replace(NUMBER_SIGN_PATTERN, '')
     .replace(FLOOR_PATTERN, ',')
     .replace(UNIT_PATTERN, ',');
   const [houseNumberText = '', digits, secondPart] = HOUSE_NUMBER_PATTERN.exec(address) ?? [];

@@ -24,14 +24,18 @@ const COMPOUND_ORDINAL_PATTERN = new RegExp(
   'g',
 );
 
+/** A period separates the words of "N.Main" but not the letters of "N.W.". */
+function splitWords(text: string): string[] {
+  return deburr(text)
+    .toUpperCase()
+    .replace(/\.(?=[A-Z]\b)|['‘’]/g, '')
+    .split(/[^A-Z0-9]+/)
+    .filter((word) => word !== '');
+}
+
 /** Gives every spelling of a street one form: "West Forty-Second Street" becomes `W 42 ST`. */
 export function normalizeStreetName(text: string): string {
-  const words =
-    deburr(text)
-      .toUpperCase()
-      .replace(/[.'‘’]/g, '')
-      .match(/[A-Z0-9]+/g) ?? [];
-  return words
+  return splitWords(text)
     .map((word) => WORDS[word] ?? word.replace(/^(\d+)(?:ST|ND|RD|TH)$/, '$1'))
     .join(' ')
     .replace(PHRASE_PATTERN, (phrase) => PHRASES[phrase] ?? phrase)

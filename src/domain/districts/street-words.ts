@@ -24,6 +24,7 @@ export const STREET_TYPES = {
   EXTENSION: 'EXT',
   FREEWAY: 'FWY',
   LANE: 'LN',
+  LP: 'LOOP',
   PARKWAY: 'PKWY',
   PLACE: 'PL',
   PLAZA: 'PLZ',
