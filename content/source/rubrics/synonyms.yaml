@@ -16,7 +16,7 @@ create:
   founder, creator, creation, put together
 write: write, writer, author, draft, pen, compose, coauthor, frame, framer
 define:
-  define, describe, explain, outline, lay out, list, organize, structure, tell, say, show, divide,
+  define, describe, explain, outline, lay out, list, organize, structure, tell/say/show how/what/about, tell/show us how/what/about, divide,
   spell out, determine, design, shape
 protect:
   protect, defend, guard, safeguard, guarantee, secure, preserve, ensure, keep, safe, take care,
@@ -58,6 +58,7 @@ officials:
 foreignCountry:
   france, french, spain, spanish, mexico, mexican, canada, canadian, germany, german, russia,
   russian, china, chinese, japan, japanese, italy, italian, portugal, india, cuba, brazil, australia
+oneGroup: rich, wealthy, men, white, animals, dogs, king, companies, some people
 relative: wife, husband, son, daughter, brother, family, first lady
 
 # Government
@@ -96,7 +97,7 @@ bearArms: arms, gun, weapon, firearm, bear/bare/beer arms
 runForOffice:
   run for/in/to office/election/president/congress/senate/mayor/governor/representative/position,
   run for federal/public/political/local/government/elected/city/school, run office, run federal
-  office, candidate, be/get elected, hold office, hold federal/public office, stand for
+  office, be/become/as candidate, be/get elected, hold office, hold federal/public office, stand for
   office/election, become/be senator/representative/congressman/politician/president
 
 # Documents

@@ -20,6 +20,7 @@ offices:
   secretary, cabinet, attorney general: The Cabinet advises the President.
   governor: A governor leads one state.
   mayor, king, prime minister, president $relative, first lady, president pro, police:
+  former/last/previous/ex president:
 
 branches:
   legislative, $congress, senate: The legislative branch is Congress. It makes laws.
@@ -53,7 +54,7 @@ presidents:
   adams: John Adams was the second President.
   monroe, jackson, hancock, paine, truman, hoover, eisenhower, kennedy, taft, harding, coolidge:
   nixon, reagan, obama, trump, biden, churchill, columbus, jefferson davis, patrick henry:
-  eleanor roosevelt, martha/denzel washington, washington carver, dolley madison:
+  eleanor roosevelt, martha/denzel washington, washington carver/dc, dolley madison:
 
 wars:
   $revolution: The Revolutionary War won independence from Britain in the 1700s.
@@ -80,3 +81,9 @@ nationalFigures:
   trump, biden, obama, bush, clinton, reagan, lincoln, george washington, harris, kamala:
   vance, pence, pelosi, mccarthy, johnson, jeffries, schumer, mcconnell, rubio, musk:
   roberts, clarence thomas, alito, sotomayor, kagan, gorsuch, kavanaugh, barrett, rehnquist:
+
+# Well-known names that contain a one-word answer.
+unrelatedNames:
+  statue liberty, liberty bell/island, united nations, south/central/latin america, country music:
+  law school/firm/office, study law, mother/father/brother/sister in law, duty free, call duty:
+  free food/money/house/housing/time/school/college/education/healthcare/parking/stuff/things:

@@ -6,8 +6,7 @@ import { deriveDynamicRubric, deriveKeywordRubric } from './patterns/derive-rubr
 import type { Rubric, RubricAnswer } from './rubric';
 import { createLexicon, type Lexicon } from './spelling/lexicon';
 import { getTerm } from './text/get-term';
-import { normalizeWords } from './text/normalize-words';
-import { splitWords } from './text/split-words';
+import { normalizeText } from './text/normalize-words';
 
 /** A ResolvedQuestion, or a plain Question whose answers are fixed. */
 export type GradableQuestion = Question & { dynamicAnswers?: DynamicAnswer[] };
@@ -32,26 +31,13 @@ function selectRubric({ answers, rubric, dynamicAnswers = [] }: GradableQuestion
   return rubric && rubric.answers.length > 0 ? rubric : deriveKeywordRubric(answers);
 }
 
-function listSpokenForms(answer: DynamicAnswer): string[] {
-  if (answer.kind === 'person') {
-    return answer.surnames.flatMap((surname) =>
-      answer.firstNames.map((firstName) => `${firstName} ${surname}`),
-    );
-  }
-  return answer.kind === 'term' ? answer.acceptedForms : [];
-}
-
 function createPreparedQuestion(question: GradableQuestion): PreparedQuestion {
-  const { answers, dynamicAnswers = [], requiredCount } = question;
+  const { dynamicAnswers = [], requiredCount } = question;
   const rubric = selectRubric(question);
-  const questionWords = splitWords(question.text);
   return {
     rules: createRules(rubric),
-    lexicon: createLexicon(
-      [...rubric.vocabulary.split(' '), ...questionWords.map(({ text }) => text)],
-      [...answers, ...dynamicAnswers.flatMap(listSpokenForms)],
-    ),
-    questionTerms: normalizeWords(questionWords).map(({ text }) => getTerm(text)),
+    lexicon: createLexicon(question, rubric.vocabulary, dynamicAnswers),
+    questionTerms: normalizeText(question.text).map(getTerm),
     rubricAnswers: rubric.answers,
     dynamicAnswers,
     expectsList: requiredCount > 1 || rubric.answers.some(({ part }) => part !== undefined),

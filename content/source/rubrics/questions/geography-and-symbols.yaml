@@ -53,7 +53,7 @@
     California: california
     Arizona: arizona
     New Mexico: new mexico, nuevo mexico
-    Texas: texas, taxes
+    Texas: texas
   wrongAnswers:
     $state: That state does not touch Mexico.
     baja california:
@@ -82,6 +82,7 @@
   answers:
     13 original colonies:
       - 13 + colony
+      - only 13 states
       - original, first, founding, beginning, start, begin, early, initial, originally + states
     represent the original: colony
   wrongAnswers:
@@ -107,15 +108,15 @@
       - star, banner + spangled, spangle, sprinkled, sparkled, spangler, strangled, tangled, spanish
       - star banner
   wrongAnswers:
-    america beautiful, god bless, this land, tis thee, yankee doodle: That is a patriotic song, but not the anthem.
+    america beautiful, god bless, this land is your land, tis thee, yankee doodle: That is a patriotic song, but not the anthem.
     stars and stripes: '"The Stars and Stripes" is a name for the flag.'
-    pledge allegiance:
+    pledge allegiance, spangled flag/eagle/sky:
 
 - questions: [2025-124]
   answers:
     Out of many:
-      - out, from > many + one, won
-      - many > one, won
+      - out/from many + one, won
+      - many > one
     all become one:
       - $all, we, states, people, together, different > become, are, make, form, as, into, united, join > one, single
       - unity from/in diversity/many
@@ -140,6 +141,7 @@
       - free, freedom, liberty, separate, break away/free/from, split + $america, $britain, $honor, we, colonies
     birthday: birthday, birth, born, founded, founding, anniversary, created, begin, start, become + $america
   neutral: independence day
+  wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
     soldiers, veterans: Memorial Day and Veterans Day honor the military.
     washington/president/lincoln/king birthday, birthday washington/president/lincoln/george, constitution:
@@ -177,7 +179,7 @@
 
 - questions: [2025-128]
   answers:
-    people in the: $military
+    people in the: $military + $honor, for, people, about, day
     have served:
       - who, that, people, those, everyone > serve, fight, were in war/service, go to war
       - $honor, for > veterans, vets

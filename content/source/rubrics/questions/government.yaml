@@ -1,6 +1,6 @@
 - questions: [2008-013]
   answers:
-    Congress: $congress
+    Congress: $congress, senate, house representatives
     legislative: $legislature
     President: $president, presidential
     executive: executive
@@ -68,7 +68,7 @@
   answers:
     Writes laws:
       - $write, $create, pass, vote, approve, enact, propose, change, do + $law
-      - legislate, lawmaking
+      - to legislate, lawmaking
     Declares war: declare, start, authorize, decide, approve, announce, go to, vote, make + war
     federal budget:
       - budget, spending, appropriation, purse
@@ -82,6 +82,7 @@
   wrongAnswerSets: [branchDuties]
   wrongAnswers:
     appoint/nominate judges, pardon: That is a power of the President.
+    write books/newspapers/letters:
     license: The states give licenses.
 
 - questions: [2008-018, 2025-021]
@@ -126,6 +127,7 @@
     public opinion:
       - public/people/voter/popular/citizen opinion/will/wishes/needs/views/voice
       - close, closer, closely, follow, listen, respond, responsive, reflect, accountable, answer to, touch, connected, near, hear, attention, responsible + $people, opinion, community, district
+      - opinion/will/wishes/needs/views/voice $people
       - what > $people > want, think, need, feel, say
       - $americans > change, replace, remove, vote out, vote them out, judge, check + often, quickly, faster, sooner, soon, quick, fast, frequently
   wrongAnswers:
@@ -152,6 +154,7 @@
       - same + power, voice, vote, say, representation, represent, weight, rights, number, amount, importance, treated, small, big
       - small, smaller, little + voice, power, protect, say, represent, representation, count, heard
       - balance + states
+      - $not > state > more/less/much power/voice/votes, stronger, powerful
       - all/every/each state > same
       - big, large, bigger > $not > control, dominate, more power, too much power, all power
     Great Compromise: compromise
@@ -165,11 +168,12 @@
   answers:
     people of:
       - $people, all, us + state
-      - state, $state
+      - $people + $state
+      - state
     Citizens of: citizens + state
   wrongAnswers:
     district: A member of the House represents a district.
-    president, party, congress, governor, state government/legislature/governor, city, county:
+    president, party, congress, governor, state government/legislature/governor/capital/police, rich/some/half people, other/another state, city, county:
     whole/entire country/nation, all/50 states, people america/country, people in america/country: A senator represents one state.
   disqualifiers:
     only > voted, rich, party, men, supporters, democrats, republicans: A senator represents everyone in the state.
@@ -195,7 +199,7 @@
       - district, constituents, constituency
   wrongAnswers:
     whole/entire state, people state, people in state, citizens state: A senator represents the whole state.
-    president, party, whole/entire country, district attorney/court, school district, dc:
+    president, party, whole/entire country, district attorney/court, school district, dc, other/another/all districts:
 
 - questions: [2025-034]
   answers:
@@ -205,7 +209,7 @@
   wrongAnswers:
     whole/entire state: Citizens of the whole state elect senators.
     electoral college, electors: The Electoral College elects the President.
-    president, governor, senate, legislature, district attorney/court/judge, dc:
+    president, governor, senate, legislature, district attorney/court/judge, dc, other/another/all districts:
 
 - questions: [2008-025, 2025-035]
   answers:
@@ -263,14 +267,16 @@
 
 - questions: [2008-031]
   answers:
-    Speaker: $speaker, leader/head house, leader/head house representatives
+    Speaker: $speaker, speaker congress, leader/head house, leader/head house representatives
   wrongAnswerSets: [offices]
   wrongAnswers:
     speaker senate, senate speaker, speaker white house:
 
 - questions: [2025-041]
   answers:
-    Signs bills: sign, approve, signature + $law
+    Signs bills:
+      - sign, approve, signature + $law
+      - sign > make law
     Vetoes bills:
       - veto, veto $law, vito, beto
       - reject, refuse, block, say no, turn down, stop, deny + $law
@@ -322,19 +328,20 @@
   wrongAnswers:
     $congress, senate, house, legislative, speaker: Congress is the legislative branch.
     court, judge, judicial, chief justice: The courts are the judicial branch.
-    fire/police department, department store, governor, mayor:
+    fire/police department, department store, travel agency, governor, mayor:
 
 - questions: [2008-035, 2025-047]
   answers:
     advises:
       - advise, advice, advisor, advisory, counsel, consult, recommend, suggest, guidance
-      - help, assist, guide, support + president, him + decide, decision, choose, what to do, ideas, problems
+      - help, assist, guide, support + president, him + decide, decision, choose, what to do, ideas, problems, run, govern, job, work
       - give, offer, share, tell, provide + opinion, ideas, information, what to do, what they think + president, him
       - help/guide/assist president
   wrongAnswerSets: [branchDuties]
   wrongAnswers:
     elect/choose/replace/impeach president, furniture, store, dishes:
   disqualifiers:
+    president advise them/cabinet: The Cabinet advises the President.
     advise/advice congress/senate/court/supreme/governor/states/people/judges: The Cabinet advises the President.
     advise/advice to congress/senate/court/supreme/governor/states/people/judges: The Cabinet advises the President.
 
@@ -370,7 +377,9 @@
 - questions: [2025-049]
   answers:
     decides who is elected:
-      - $choose, make, name + president
+      - $choose, make, name > president
+      - president > is/get elected/chosen/picked/selected/decided
+      - president/presidential election
       - who > win, become, will be, is next, get to be > president, presidency, presidential, election
       - $choose + winner, presidential election
       - 270 + win, president
@@ -393,11 +402,11 @@
   answers:
     reviews laws: review, check, examine, look at/over, study, evaluate, analyze, revise, go over + $law
     explains laws:
-      - explain, interpret, interpretation, clarify, explanation + $law, constitution
-      - what > $law > mean, say
-      - meaning + $law
+      - explain, interpret, interpretation, clarify, explanation + $law, constitution, them
+      - what > $law, constitution > mean, say
+      - meaning + $law, constitution
     resolves disputes:
-      - resolve, solve, settle, decide, judge, hear, fix, handle, rule on, end, decision + dispute, disagreement, conflict, case, argument, problem, fight, lawsuit, disagree, trial
+      - resolve, solve, settle, decide, judge, hear, fix, handle, rule on, decision + dispute, disagreement, conflict, case, argument, problem, fight, lawsuit, disagree, trial
       - decide, say > who > right, guilty, wrong
     against the:
       - unconstitutional, judicial review, strike down
@@ -434,7 +443,7 @@
 - questions: [2025-055]
   answers:
     life:
-      - life, lives, forever, lifelong, permanent
+      - life, 4 life, whole/entire/rest/all lives, forever, lifelong, permanent
       - until, till, til, to > die, death, dead, pass away
       - as long as > want, alive, like, wish, can
       - no limit, no term/time limit, good behavior
@@ -456,7 +465,9 @@
       - $not > worry, afraid, fear, need, have to, think, care, depend, run, face, scared + election, reelection, vote, voters, job, fired, campaign, popular, removed, politics, president
       - $not > fire, remove, lose job
       - only, focus > law, constitution
-    outside (political) influence: $not, limit, avoid, prevent, reduce, stop, free, protect, less, away, keep > influence, pressure, control, interference, bribe, corruption, push, buy
+    outside (political) influence:
+      - $not, limit, avoid, prevent, reduce, stop, free, protect, less, away, keep > influence, pressure, control, interference, bribe, corruption, push, buy, affect, manipulate, threaten
+      - politics, politician, party > $not > matter, change, decide, tell, force
   wrongAnswers:
     old, wise, experience, salary, money, hard to find/replace:
   disqualifiers:
@@ -491,11 +502,13 @@
       - driver, driving + permit, id, test, card, permission
     zoning:
       - zoning, building permit
+      - where, what > build
       - land + use, used, usage, approve, decide, control
   unlistedAnswers:
     Run elections: run/hold/conduct elections
   wrongAnswers:
     money, coin, currency, war, army, military, treaty, foreign policy: That power belongs to the federal government.
+    protect country/nation/border/president: That power belongs to the federal government.
     passport, visa, green card, immigration, citizenship, post office: That power belongs to the federal government.
 
 - questions: [2025-060]

@@ -12,16 +12,16 @@
       - better/new life/future/living, find/for/to work, poverty
     practice their religion:
       - $religion
-      - could not > $religion
+      - can/could not, not allowed/able > $religion
     escape persecution:
       - persecution, oppression, mistreated, treated bad/badly
       - $escape + king, prosecution, punishment, abuse, tyranny, discrimination, government, danger, hurt
+  wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
-    vacation, tourism, holiday, weather, visit, free slaves/food/house:
+    vacation, tourism, holiday, weather, visit, free slaves:
   disqualifiers:
     $communism:
-    lose, give up, escape, escape from > freedom, liberty:
-  neutral: escape persecution/king > freedom, liberty
+    lose/escape freedom, escape from freedom:
 
 - questions: [2008-059, 2025-074]
   answers:
@@ -38,6 +38,9 @@
     from Africa: africa
   wrongAnswers:
     indian, native, european, asian, asia, europe, chinese, china, mexican, irish, british, india:
+  neutral:
+    - by europeans/british/english/spanish
+    - europeans, british, english, spanish > take, bring, sell, buy, capture
 
 - questions: [2025-076]
   answers:
@@ -49,14 +52,15 @@
 - questions: [2008-061, 2025-077]
   answers:
     high taxes:
-      - tax, taxation, taxis, tariff, high texas, overtaxed
+      - tax, taxation, taxis, tariff, overtaxed
       - $not > want, like > tax
       - pay, take, charge > too much, lot money, much money
     Taxation without:
       - taxation without representation, no taxation without representation
       - $not > representation, represented, voice, say in, vote
     stayed in:
-      - $military, british + house, home
+      - $military + house, home
+      - british + stay, live, sleep, take, use, occupy, in + house, home
       - quartering, boarding
     self-government:
       - $not, lack, want, for, to > $selfGovernment, own laws/rules/leaders/decisions
@@ -72,7 +76,7 @@
     Intolerable: intolerable, coercive
   wrongAnswers:
     slavery, slave, free slaves: Slavery led to the Civil War.
-    pearl harbor, oil, $communism, boston marathon:
+    pearl harbor, oil, $communism, boston marathon, white house:
   disqualifiers:
     low tax, tax were low, tax were too low, want more/higher tax: The colonists thought the taxes were too high.
     french/spanish/german/mexican army/soldiers:
@@ -122,8 +126,12 @@
     Delaware: delaware
     Maryland: maryland
     Virginia: virginia
-    North Carolina: north carolina, north and south carolina, carolina north, south and north carolina
-    South Carolina: south carolina, carolina south
+    North Carolina:
+      - north carolina, carolina north
+      - north > carolina
+    South Carolina:
+      - south carolina, carolina south
+      - south > carolina
     Georgia: georgia
   wrongAnswers:
     $state: That state joined the country later.
@@ -152,6 +160,7 @@
   answers:
     Constitution: $constitution
   wrongAnswerSets: [documents]
+  neutral: constitutional convention
 
 - questions: [2008-067, 2025-083]
   answers:
@@ -181,11 +190,11 @@
     diplomat:
       - diplomat, diplomacy, ambassador, envoy, treaty paris
       - represent, minister, negotiate, help, go, send + france, french
-    oldest member: oldest, eldest, older, most old + member, convention, delegate, person, man, signer
+    oldest member: oldest, eldest, older, most old + convention, constitution, delegate, signer
     Postmaster: postmaster, post master/office, postal, mail
     Almanac: almanac, almanack, poor richard
     libraries: library
-    Helped write: $write, sign, signer, help, work + $declaration
+    Helped write: $write, sign, signer, help, work > $declaration
     Inventor: inventor, invent, electricity, lightning, bifocal, stove, kite, scientist
   unlistedAnswers:
     Founding Father: founding father
@@ -267,12 +276,12 @@
     Treasury: treasury, treasure, secretary/minister finance, finance secretary/minister, financial system
     Federalist Papers: $federalistPapers
     First Bank: bank
-    Aide: aide, aid, assistant, assist, help, helper, right hand, work/serve for/with/under, advisor, secretary + washington
+    Aide: aide, aid, assistant, assist, help, helper, right hand, work/serve for/with/under, advisor, secretary + washington, first president
     Continental Congress: continental congress
   unlistedAnswers:
     Founding Father: founding father
   wrongAnswers:
     secretary state, $declaration: That was Thomas Jefferson.
-    anti federalist, anti federalist papers, world bank, rob bank:
+    anti federalist, anti federalist papers, world bank, rob bank, first president:
   disqualifiers:
-    was/first/second/3/4/5 president: Alexander Hamilton was never President.
+    was president, was first/second/3/4/5 president: Alexander Hamilton was never President.

@@ -33,7 +33,9 @@
 
 - questions: [2008-074]
   answers:
-    slavery: slavery, slave, enslaved, own/sell people, abolition
+    slavery:
+      - slavery, slave, enslaved, own/sell people, abolition
+      - $not > want, like, agree, accept, allow > slavery, slave
     economic: economic, economy, money, tariff, financial, trade, cotton
     states' rights:
       - states + rights, writes, power, own laws/rules, decide, sovereignty
@@ -73,6 +75,7 @@
     the Union:
       - save, preserve, keep, protect, hold, restore, maintain + union
       - keep, hold, bring, put + $america, states, north and south + together, united, one
+      - $not, stop, prevent + $america, union, south + split, break, divide, separate, leave
       - save/unite/reunite/unify/preserve $america
     Civil War: lead, leader, president, win, guide, charge, commander, run, end + civil war
     16th president: 16 + president
@@ -82,8 +85,9 @@
     write constitution, father country, soviet/labor/european union:
   disqualifiers:
     first/second/3/4/6/14/15/17/18/60 president: Lincoln was the 16th President.
+    lead/president south/confederacy/confederate: Lincoln led the Union, the North.
     world war, $revolution, 1812: Lincoln led the country during the Civil War.
-    start/support/keep/own/sell/buy slavery/slaves:
+    start/support/keep/own/sell/buy slavery/slaves, fight for slavery:
 
 - questions: [2008-076, 2025-095]
   answers:
@@ -119,6 +123,7 @@
     Reconstruction: reconstruction
     15th Amendment: 15
     '1870': 1870
+  neutral: 1865
   wrongAnswers:
     1920, 19: Women got the vote in 1920, with the 19th Amendment.
     $number, world war, $revolution:
@@ -129,7 +134,7 @@
   answers:
     women's rights:
       - woman, female, ladies + rights, vote, equal, suffrage, movement, freedom
-      - fight/work/speak/march/campaign/advocate for woman, help/defend woman, stand up for woman
+      - fight/work/speak/march/campaign/advocate/activist/leader/protest for woman, help/defend woman, stand up for woman
       - suffrage, suffragist, suffragette, feminist
     civil rights:
       - $civilRights
@@ -139,7 +144,7 @@
     flag: Betsy Ross is known for sewing a flag.
     nurse, red cross, underground railroad, bus:
   disqualifiers:
-    $oppose woman/civil/equal: She fought for those rights.
+    $oppose woman/civil/equal/rights: She fought for those rights.
     first woman/female > president, senator, judge, justice, congress, fly, space, court:
 
 - questions: [2025-099]

@@ -17,7 +17,7 @@
 - questions: [2025-101]
   answers:
     Germany attacked:
-      - germany, german, they > $attack > ship, boat, vessel, sheep
+      - germany, german, they > $attack > ship, boat, vessel, us, americans
       - ship, boat, vessel + $attack + by/from germany/german
       - ship/boat were/got attacked/sunk, attack on ships
       - lusitania, submarine, u boat
@@ -39,7 +39,7 @@
       - after, end, following > $worldWarOne
       - $worldWarOne > end, over, finish
     19th Amendment: 19
-  neutral: august 18/26
+  neutral: august 18/26, 1918
   wrongAnswers:
     1870, 15: Men of every race got the vote in 1870, with the 15th Amendment.
     $number, $worldWarTwo, civil war, 19 century:
@@ -51,6 +51,7 @@
       - economy, economic, financial + bad, worst, crisis, crash, collapse, down, fall, problem, hard, terrible, fail, disaster, poor, weak, trouble, decline, broke, difficult, hardship, drop, horrible, low, not good
       - economic depression, depression economy, unemployment, unemployed
       - lose, $not, out > job, work, money + $people, many, millions, time, years, long, nobody, country
+      - poor, poverty, hungry + time, years, period, $all, many, country
       - bank, business > fail, close, collapse
   wrongAnswers:
     sad, sadness, mental, illness, sickness, disease, feeling: Here "depression" means a very bad time for the economy.
@@ -60,10 +61,10 @@
 
 - questions: [2025-104]
   answers:
-    Great Crash: 1929, great crash
+    Great Crash: 1929, 29, great crash, black tuesday/thursday
     Stock market crash: stock, market, wall street + crash, collapse, fall, crush, drop, down
   neutral: october 24/29, 24/29 october
-  disqualifiers:
+  wrongAnswers:
     $number: The stock market crashed in 1929.
 
 - questions: [2008-080, 2025-105]
@@ -146,13 +147,13 @@
     spread of communism:
       - $stop, $not, keep, afraid, fear, worry, protect, defend, save, push back, hold back, control + $communism
       - because $communism
+      - $stop, $not > to spread $communism
       - containment, domino
   wrongAnswers:
     oil, pearl harbor, terrorism, slavery, capitalism, democracy spread, spread democracy:
   disqualifiers:
     support/help/promote/bring/defend/protect/join $communism, to spread $communism: The United States wanted to stop communism.
     support/help/promote spread $communism, fight for $communism: The United States wanted to stop communism.
-  neutral: $not, stop > to spread $communism
 
 - questions: [2008-084]
   answers:
@@ -168,6 +169,7 @@
       - $equality, rights, same, fair, justice, freedom, vote, together + $blackAmericans
       - $strive, make, bring + $equality
       - equal + $all
+      - $stop, $not > treat, judge, separate + $blackAmericans
       - equal rights, desegregate, integrate
   neutral: civil rights movement
   wrongAnswers:
@@ -194,8 +196,9 @@
       - have dream, dream speech, march on washington, bus boycott
   wrongAnswers:
     free slaves, end slavery, civil war: That was in Abraham Lincoln's time, about 100 years earlier.
-    woman rights, reformation, protestant:
+    woman/gun/animal/states rights, reformation, protestant:
   disqualifiers:
+    only + $oneGroup: He worked for equality for all Americans.
     president: Martin Luther King, Jr. was never President.
     $oppose civil/equal, for/support/keep $racism: He fought for civil rights and equality.
 
@@ -218,13 +221,14 @@
   answers:
     Terrorists attacked:
       - terrorist, terrorism, terror, al qaeda, bin laden, hijack, hijacker
-      - $attack + america, us, country, new york, we
+      - $attack + america, us, country, new york, we, september 11
     World Trade Center: plane, airplane, aircraft, jet, $attack, fall, collapse, down + tower, world trade, trade center, wtc, buildings, twins
     Pentagon: plane, airplane, aircraft, jet, $attack + pentagon
     Pennsylvania: plane, airplane, flight + pennsylvania, 93
   wrongAnswers:
-    earthquake, hurricane, flood, election, stock market, moon:
+    election, stock market, moon:
   disqualifiers:
+    earthquake, hurricane, flood, storm, tornado, virus:
     pearl harbor, japan, japanese: Japan attacked Pearl Harbor in 1941.
     russia/russian/germany/german/china/soviet/mexico attack/bomb, accident:
     america/us/we attack/invade iraq/afghanistan/terrorists:
@@ -288,4 +292,4 @@
     Another American invention: telephone, internet, iphone, smartphone, computer, gps, transistor, phonograph, telegraph, cotton gin
   wrongAnswers:
     wheel, printing press, gunpowder, paper, compass, steam engine, pyramid, pizza: That came from another part of the world.
-    mars, sun:
+    mars, sun, circuit court:

@@ -20,6 +20,7 @@
   wrongAnswers:
     supreme court: The Supreme Court is the highest court, not a law.
     president, congress:
+  neutral: constitutional convention
 
 - questions: [2008-002, 2025-003]
   answers:
@@ -29,7 +30,7 @@
       - how > government, country > work, run, organized, operate, function
     powers of government:
       - $define, give, limit, separate, set + power, authority + government, branch, congress, president
-      - limit, separate, divide + power
+      - limit, separate, divide + power, government
       - what > government > can, can not, allowed
     parts of government: $define, $create, separate + part, branch + government, 3
     Protects:
@@ -40,7 +41,8 @@
     declare war, free slaves, collect taxes, print money:
   disqualifiers:
     take away, remove, destroy, abolish, eliminate, overthrow, shut down > $rights, government:
-    rights/protect king/animals, only + president, rich:
+    rights/protect $oneGroup, rights president/government, government rich:
+    only + president, $oneGroup:
     $foreignCountry, british government:
   neutral: $not, from > take away, remove
 
@@ -89,7 +91,7 @@
   disqualifiers:
     change/addition president/flag/government/address/name/weather/money/anthem/house:
     change/addition to/in president/flag/declaration/government/address/weather/anthem/house/bible: An amendment changes the Constitution.
-    add/addition state, add/addition new state:
+    climate/name/address change, add/addition state, add/addition new state:
 
 - questions: [2025-005]
   answers:
@@ -113,11 +115,12 @@
   answers:
     rights of Americans:
       - $rights + $americans, individual, personal, basic, fundamental, human, civil
-      - protect > $rights
       - freedom, liberty, rights
       - free speech
+      - $americans > from government
     rights of people living: $rights + $people > live, here, in america
   neutral: $billOfRights
+  wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
     border, money, economy, environment, land:
   disqualifiers:
@@ -154,11 +157,13 @@
     announced: announce, proclaim, tell + $independence
     declared: declared + $independence
     is free:
-      - free, freedom, liberate, separate, break away/free/from/up/with, split, own/new country/nation
+      - free, freedom, liberate, separate, split + $america, we, they, them, people, colonies, $britain, give, get
+      - break away/free/from/up/with, own/new country/nation
       - independence + $america, we, colonies, $britain, give, get, make, say
       - $not > part, belong, under, colony, ruled, controlled, obey, want + $britain
       - leave, cut ties, goodbye > $britain
-  neutral: declaration independence > do, is, say, it, free, make, give, set, protect, create, end, start
+  neutral: declaration independence
+  wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
     set up government, create government: The Constitution set up the government.
   disqualifiers:
@@ -169,7 +174,8 @@
 - questions: [2025-008]
   answers:
     free from British:
-      - free, freedom, liberate, separate, break away/free/from/up/with, split, own/new country/nation
+      - free, freedom, liberate, separate, split + $america, we, they, them, people, colonies, $britain, give, get
+      - break away/free/from/up/with, own/new country/nation
       - independence + $america, we, colonies, $britain, give, get, make, say, announce, declared
       - $not > part, belong, under, colony, ruled, controlled, obey + $britain
       - $britain > $not > control, rule, boss, own
@@ -182,12 +188,14 @@
       - life + liberty, happiness
       - pursuit happiness
     individual freedoms: individual, personal, identify, list + freedom, liberty
-  neutral: declaration independence > do, is, say, it, free, make, give, set, protect, create, end, start, important
+  neutral: declaration independence
+  wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
     set up government, create government, supreme law, 3 branches: That is the Constitution.
     $billOfRights, amendment: The Bill of Rights is part of the Constitution.
     right to vote:
   disqualifiers:
+    only + $oneGroup: It says all people are created equal.
     from $foreignCountry: The colonies belonged to Great Britain.
     slave, slavery: The Emancipation Proclamation freed slaves, in 1863.
 
@@ -201,6 +209,7 @@
     life: life, live, alive
     liberty: liberty, freedom, free
     pursuit of happiness: happiness, happy, pursuit/pursue happiness
+  wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
     freedom/free speech/religion/press/assembly/expression, speech, religion, press: That right is in the First Amendment.
     $bearArms, vote, property, education, trial, justice, work, money, wealth:
@@ -217,7 +226,7 @@
     Natural rights:
       - natural, unalienable, inalienable, inherent, human, basic, individual, born, god, birth + rights
       - $people > have rights
-      - pursuit happiness, right to life
+      - pursuit happiness, life
     Limited government:
       - limit, restrict, small + government
       - government > $not > $tooPowerful, everything, whatever, anything
@@ -226,6 +235,7 @@
     Self-government:
       - $selfGovernment, popular sovereignty, consent governed, democracy
       - people > rule, have power, choose/elect government/leaders
+  wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
     monarchy, king, slavery, $communism, taxes, dictatorship, unlimited/big government:
     social security/media, natural resources:
@@ -234,14 +244,15 @@
   answers:
     practice any religion:
       - $religion + any, whatever, whichever, whoever, want, choose, choice, pick, own, like, wish, prefer, decide, up to you, different, way
-      - can, may, allowed, free to, right to > practice, worship, pray, believe, follow, have religion/faith
+      - can, may, allowed, free to, right to > $religion, christian, muslim, catholic, buddhist, atheist
+      - can, may, allowed, free to, right to > practice > want, like, choose, whatever, freely
       - $not > force, tell, make, punish, impose, stop, control, decide, choose + $religion
       - practice, believe, have religion, religious, church > or not/no/none
       - not have/need to > $religion, practice
       - no official/state/national religion
-  neutral: $not > tell, force, say, make, choose, decide, pick > $must, what, which
+      - $not > tell, force, say, choose, decide > $must > $religion, practice
   disqualifiers:
-    $must > $religion, practice, christian: Nobody has to practice a religion.
+    $must > $religion, practice, christian, catholic: Nobody has to practice a religion.
     government/president/state/congress choose/pick/decide/tell/select: The government cannot choose a religion for you.
     only > one, christian, christianity, catholic, approved: You can practice any religion.
     same religion/church, religion is illegal/banned/forbidden, religion is not allowed:
@@ -259,16 +270,20 @@
 - questions: [2008-012, 2025-013]
   answers:
     Everyone must:
-      - $all, $americans, you + $obey, under, accountable + law, rules
+      - $all, $americans, you, $must + $obey, under, accountable + law, rules
       - $all + $obey > it, them
-      - law, rules + apply, same, equal, is for + $all, rich and poor
+      - law, rules + apply, same, equal + $all, rich and poor
       - equal > before, under, front, eyes > law
-      - law for everyone/all
+      - law for everyone/all, law is for everyone/all, follow/obey law
       - nobody > break, ignore, escape, disobey > law
-    Leaders must: $leaders + $obey, under, accountable, apply + law, rules
-    Government must: government + $obey, under, accountable, apply + law, rules
+      - law > above, over, higher, stronger > $all, $leaders, government
+    Leaders must:
+      - $leaders + $obey, under, accountable, apply + law, rules
+      - $leaders > $not > break, ignore > law
+    Government must:
+      - government + $obey, under, accountable, apply + law, rules
+      - government > $not > break, ignore > law
     No one is above: $not > above, over, higher, bigger, beyond, exempt, outside, top, more important/powerful, stronger, better > law, it
-  neutral: rule law
   disqualifiers:
     only > $people, poor, immigrants, some, $leaders: The law applies to everyone.
     except, but not > $leaders, government, rich: Leaders must obey the law too.
@@ -301,9 +316,9 @@
       - balance + power, government, branch, keep
     separation of powers:
       - separate, divide, division, split, share, spread, distribute + power, authority
-      - each branch > own, different > power
+      - each, branches > own, different > power, job, role
     too powerful:
-      - $not > $tooPowerful
+      - not, no, nobody, none, never > $tooPowerful
       - $not > one, branch, part, person, group, single > $tooPowerful
       - prevent, avoid, stop, keep, limit > $tooPowerful
   wrongAnswers:

@@ -10,13 +10,15 @@
 
 - questions: [2008-048, 2025-063]
   answers:
-    eighteen: 18, 26 amendment
+    eighteen:
+      - 18, 26 amendment
+      - under/below/before 18, younger than 18 + $not
     poll tax:
-      - $not, ban, abolish, end, illegal, outlaw, remove > pay, tax, fee, money, cost, charge
+      - $not, ban, abolish, end, illegal, outlaw, remove > pay, tax, fee, money, cost, charge + vote, poll, election
       - tax > banned, abolished, illegal, not allowed
       - vote is free, vote for free
     Any citizen:
-      - woman, female, ladies, gender, both sexes, 19 amendment
+      - woman, female, ladies, gender, both sexes, any/either sex, 19 amendment
       - $all > citizen
     any race:
       - race, racial, color, black, african american, former slaves, skin, 15 amendment
@@ -30,11 +32,11 @@
     only > men, male, women, white, rich, owners: Any citizen eighteen or older can vote.
     $must > pay: You do not have to pay to vote.
     green card, resident, noncitizen, non citizen, immigrant, children, tourist > can vote: Only adult citizens can vote.
-    women/black can not vote:
+    women/black can not vote, one race, white race/men only:
 
 - questions: [2008-049]
   answers:
-    jury: jury, juror, jewelry duty
+    jury: jury, juror
     vote: vote, election, ballot, choose president/leaders
   wrongAnswers:
     tax, obey/follow law, selective service: Everyone who lives here must do that, not only citizens.
@@ -55,8 +57,9 @@
   answers:
     Citizens: citizen, citizenship, americans
   wrongAnswers:
-    resident, green card, immigrant, visa, noncitizen, non citizen, tourist, visitor: Only citizens can do these things.
+    resident, green card, green card holder, immigrant, visa, noncitizen, non citizen, tourist, visitor: Only citizens can do these things.
     everyone/anyone/anybody living, everyone/anyone/anybody who lives: Only citizens can do these things.
+    native/south/latin americans, american indians:
     citizens any/other/another country, $foreignCountry citizens, citizens $foreignCountry:
 
 - questions: [2008-051, 2025-065]
@@ -79,6 +82,7 @@
   answers:
     United States: america, us, country, nation, republic
     flag: flag, stars and stripes
+  wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
     president, president america/us/country, congress, government, party, $military, king: The Pledge is to the country, not to its leaders.
     constitution: New citizens promise to defend the Constitution in the Oath, not the Pledge.
@@ -96,20 +100,24 @@
       - $not > break, violate > law
     military:
       - serve, join, go, be in, enlist, fight, service, enter, help + $military, war
-      - bear/bare arms, fight for $america, defend/protect $america, defend/protect this country
+      - bear/bare arms, fight for $america, defend/protect $america
     important work:
       - serve, help, work for, service to > $america
       - important/civilian work, national importance/service, noncombatant
-    be loyal: loyal, loyalty, faithful, true, allegiance to > america, us, this/new country/nation, flag, to country/nation
+    be loyal:
+      - loyal, loyalty, faithful, true, allegiance > america, us, flag, new/to country/nation
+      - be loyal/faithful
   wrongAnswers:
     vote, tax, english, job, jury, religion, language, family, never leave/travel: That is not in the Oath of Allegiance.
-    loyal/loyalty to president/party/king, obey/serve/defend president: The Oath is to the country, not to a leader.
-    keep/stay/remain/be loyal/loyalty to other/old/home/former:
-    give up loyalty to america/us:
+    be loyal to president/party/king/$foreignCountry, loyalty to president/party/king, obey/serve/defend president: The Oath is to the country, not to a leader.
+    keep/stay/remain/be loyal/loyalty to other/old/home/former/another/birth/native/both/family/boss:
+    give up loyalty/allegiance to america/us, renounce loyalty/allegiance to america/us:
 
 - questions: [2008-054]
   answers:
-    eighteen: 18
+    eighteen:
+      - 18
+      - under/below 18, younger/less than 18 + $not
   wrongAnswers:
     21: The voting age was lowered from twenty-one in 1971.
     35: Thirty-five is the age to become President.
@@ -117,7 +125,9 @@
 
 - questions: [2025-068]
   answers:
-    Be born: born, birth, birthright + america, us, here, country, soil, by, states, territory
+    Be born:
+      - born, birth + america, us, here, country, soil, states, territory
+      - by/from/at birth, birthright
     Naturalize:
       - naturalize, naturalise, naturalisation, n 400
       - apply, application, pass, take + citizenship, test, interview, exam, oath
@@ -132,10 +142,9 @@
     vote: vote, ballot, participate/part in election, go to polls
     political party:
       - join, member, belong, part, register, be in, support, enter + party, democrats, republicans
-      - political party
     campaign:
       - campaign, canvass
-      - help, volunteer, support, work for, donate + candidate
+      - help, volunteer, support, work for, donate + candidate, campaign
     civic group: civic, civil + group, organization, club, association
     community group:
       - community, neighborhood, local + group, organization, club, association, help, join, service, meeting, work
@@ -177,12 +186,13 @@
 
 - questions: [2025-071]
   answers:
-    Required by law: law, legal, legally, illegal, mandatory, required, obligatory, compulsory
+    Required by law: law, legal, legally, illegal, mandatory, required, because we/you/they have to, because we/you/they must, obligatory, compulsory
     fund the federal:
-      - fund, finance, support, money, run, pay for, operate, work, need, help + government, country, nation
+      - fund, finance, support, money, run, pay for, operate, function, work, need, help + government, country, nation
       - roads, schools, military, army, services, programs, highways, defense, social security, medicare, infrastructure, hospitals, bridges
     Constitution: constitution, 16 amendment, amendment 16
     Civic duty: duty, responsibility, obligation, good citizen, do part, fair share
+  wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
     vote, passport, refund, become citizen:
   disqualifiers:
@@ -208,11 +218,12 @@
 
 - questions: [2025-072]
   answers:
-    Required by law: law, legal, legally, illegal, mandatory, required, obligatory, compulsory, crime
+    Required by law: law, legal, legally, illegal, mandatory, required, because we/you/they have to, because we/you/they must, obligatory, compulsory, crime
     Civic duty: duty, responsibility, obligation, good citizen, do part
     draft fair:
       - fair, fairly, fairness, equal, same chance
       - in case, if, ready, when + draft, war, emergency, need soldiers
+  wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
     vote, license, passport, money, paid, insurance, social security, free college, jury duty:
   disqualifiers:

@@ -27,23 +27,36 @@ export interface Evidence extends Mentions {
   hasRetractedAnswer: boolean;
 }
 
+/** A negative answer can deny a wrong phrase: "not loyal to my old country". */
+function hasNegator(match: Match): boolean {
+  return match.tokens.some(({ role }) => role === 'negator');
+}
+
+function isPartOf(match: Match, longer: Match): boolean {
+  return longer.tokens.length > match.tokens.length && isCoveredBy(match, [longer]);
+}
+
 /** Where a right and a wrong phrase overlap, the longer wins; the right one wins a tie. */
 function findMentions({ rules, dynamicAnswers }: PreparedQuestion, tokens: Token[]): Mentions {
   const findMatches = createMatcher(tokens);
   const neutral = findMatches(rules.neutral);
   const isRelevant = (match: Match): boolean =>
-    !match.tokens.every(({ isEcho }) => isEcho) && !isCoveredBy(match, neutral);
+    !match.tokens.every(({ isEcho }) => isEcho) &&
+    !isCoveredBy(match, neutral) &&
+    !isInsideLongerPhrase(match, neutral);
 
   const answers = findMatches(rules.answers).filter(isRelevant);
   const wrongAnswers = [
     ...findMatches(rules.wrongAnswers),
-    ...findWrongNames(dynamicAnswers, tokens, answers),
+    ...findWrongNames(dynamicAnswers, { tokens, matches: answers }),
   ].filter((match) => isRelevant(match) && !isCoveredBy(match, answers));
   return {
-    answers: answers.filter((match) => !isInsideLongerPhrase(match, wrongAnswers)),
+    answers: answers.filter(
+      (match) => hasNegator(match) || !isInsideLongerPhrase(match, wrongAnswers),
+    ),
     wrongAnswers: wrongAnswers.filter((match) => !isInsideLongerPhrase(match, wrongAnswers)),
     disqualifiers: findMatches(rules.disqualifiers).filter(
-      (match) => isRelevant(match) && !answers.some((answer) => isCoveredBy(match, [answer])),
+      (match) => isRelevant(match) && !answers.some((answer) => isPartOf(match, answer)),
     ),
   };
 }
@@ -55,7 +68,8 @@ export function collectEvidence(question: PreparedQuestion, tokens: Token[]): Ev
   const negators = findNegators(tokens).filter(
     (negator) => !corrections.some(({ marker }) => marker === negator),
   );
-  const isDenied = (match: Match): boolean => isNegated(match, { tokens, negators, matches });
+  const isDenied = (match: Match): boolean =>
+    isNegated(match, { tokens, negators, answers: mentions.answers, matches });
   const isAsserted = (match: Match): boolean =>
     !isRetracted(match, corrections) && !isDenied(match);
 

@@ -30,6 +30,23 @@ function followsDirectly(wrong: Match, answer: Match, context: GuessContext): bo
   );
 }
 
+/** True in "or maybe four years" and "four or". */
+function isAlternative(wrong: Match, tokens: Token[]): boolean {
+  const opener = tokens.find((token) => token.clauseIndex === tokens[wrong.first]?.clauseIndex);
+  const isOwnStatement = wrong.tokens.some(({ role }) => role === 'content');
+  return (
+    [tokens[wrong.first - 1], tokens[wrong.last + 1]].some((token) => token?.text === 'or') ||
+    (isOwnStatement && opener?.text === 'or')
+  );
+}
+
+/** True in "after Congress" and "before it was Philadelphia". */
+function isAside(wrong: Match, tokens: Token[]): boolean {
+  const earlierTokens = tokens.slice(0, wrong.first);
+  const start = earlierTokens.findLastIndex(({ role }) => role !== 'function') + 1;
+  return earlierTokens.slice(start).some(({ text }) => ASIDE_MARKERS.has(text));
+}
+
 function outranksAnswer(wrong: Match, answer: Match, context: GuessContext): boolean {
   const { tokens } = context;
   const isEarlier = wrong.first < answer.first;
@@ -38,7 +55,7 @@ function outranksAnswer(wrong: Match, answer: Match, context: GuessContext): boo
   }
   const wrongCount = countUnrelatedWords(wrong, context);
   const answerCount = countUnrelatedWords(answer, context);
-  return wrongCount === 0 || (isEarlier && wrongCount <= answerCount);
+  return wrongCount === 0 || (isEarlier && wrongCount < answerCount);
 }
 
 /**
@@ -46,13 +63,11 @@ function outranksAnswer(wrong: Match, answer: Match, context: GuessContext): boo
  * mention it ("the President, after Congress passes the bill").
  */
 export function isCompetingGuess(wrong: Match, context: GuessContext): boolean {
-  const previousText = context.tokens[wrong.first - 1]?.text ?? '';
-  const nextText = context.tokens[wrong.last + 1]?.text;
-  if (context.answers.length === 0 || previousText === 'or' || nextText === 'or') {
+  if (context.answers.length === 0 || isAlternative(wrong, context.tokens)) {
     return true;
   }
   const repeatsQuestion = wrong.tokens.every(({ role }) => role !== 'content');
-  if (repeatsQuestion || ASIDE_MARKERS.has(previousText)) {
+  if (repeatsQuestion || isAside(wrong, context.tokens)) {
     return false;
   }
   return context.answers.some((answer) => outranksAnswer(wrong, answer, context));

@@ -12,7 +12,7 @@ export interface Match<Meaning = unknown> extends TokenRange {
   meaning: Meaning;
   /** One range for each concept of the pattern. */
   phrases: TokenRange[];
-  /** The tokens of `phrases`, without the words between them. */
+  /** The tokens of `phrases` in spoken order, without the words between them. */
   tokens: Token[];
 }
 
@@ -27,7 +27,9 @@ export function createMatch<Meaning>(
   return {
     meaning,
     phrases,
-    tokens: phrases.flatMap(({ first, last }) => tokens.slice(first, last + 1)),
+    tokens: phrases
+      .flatMap(({ first, last }) => tokens.slice(first, last + 1))
+      .sort((one, other) => one.index - other.index),
     first: Math.min(...phrases.map(({ first }) => first)),
     last: Math.max(...phrases.map(({ last }) => last)),
   };

@@ -9,7 +9,8 @@ const CONDITION_WORDS = ['if', 'when'];
 export interface NegationContext {
   tokens: Token[];
   negators: Token[];
-  /** Every match in the transcript. A negator applies to the first one after it. */
+  answers: Match[];
+  /** Every match in the transcript, right or wrong. */
   matches: Match[];
 }
 
@@ -25,26 +26,41 @@ export function findNegators(tokens: Token[]): Token[] {
   );
 }
 
-/** "It is not the President." */
+/** True when `negator` applies to something before `target`, as in "not four six". */
+function isUsedBefore(negator: Token, target: Token, context: NegationContext): boolean {
+  return context.matches.some(
+    (other) =>
+      other.first >= negator.index &&
+      other.last < target.index &&
+      (other.tokens.includes(negator) || !context.answers.includes(other)),
+  );
+}
+
+/** "It is not the President", and "not Congress or the President". */
 function negatesForward(negator: Token, match: Match, context: NegationContext): boolean {
-  const target = context.tokens.slice(negator.index).find((token) => match.tokens.includes(token));
-  if (target?.clauseIndex !== negator.clauseIndex) {
+  const { tokens, matches } = context;
+  const target = match.tokens.find(({ index }) => index > negator.index);
+  if (!target) {
     return false;
   }
-  const hasCloserTarget = context.matches.some(
-    (other) => other.first >= negator.index && other.last < target.index,
+  const countSkippedContent = (): number =>
+    tokens
+      .slice(negator.index + 1, target.index)
+      .filter((token) => token.role === 'content' && !isTokenMatched(token, matches)).length;
+  const clauseDistance = target.clauseIndex - negator.clauseIndex;
+  if (clauseDistance === 1 && tokens[target.index - 1]?.text === 'or') {
+    return countSkippedContent() === 0 && !isTokenMatched(negator, matches);
+  }
+  return (
+    clauseDistance === 0 &&
+    !isUsedBefore(negator, target, context) &&
+    countSkippedContent() <= MAX_SKIPPED_CONTENT_COUNT
   );
-  const skippedTokens = context.tokens.slice(negator.index + 1, target.index);
-  const skippedContentCount = skippedTokens.filter(({ role }) => role === 'content').length;
-  return !hasCloserTarget && skippedContentCount <= MAX_SKIPPED_CONTENT_COUNT;
 }
 
 /** "The President does not sign bills": the predicate only repeats the question. */
-function negatesSubject(
-  negator: Token,
-  match: Match,
-  { tokens, matches }: NegationContext,
-): boolean {
+function negatesSubject(negator: Token, match: Match, context: NegationContext): boolean {
+  const { tokens, matches } = context;
   const verb = tokens[match.last + 1];
   if (negator.index !== match.last + 2 || !verb || !AUXILIARY_VERBS.has(verb.text)) {
     return false;

@@ -1,9 +1,12 @@
 import { isTokenMatched, type Match } from './match';
 import type { Token } from './tokenize-transcript';
 import { CORRECTION_MARKER, GIVE_UP_MARKER, REPHRASE_MARKER } from '../text/phrase-replacements';
+import { AUXILIARY_VERBS, createWordSet } from '../text/word-classes';
 
 /** After "I mean", more unmatched content words than this explain the answer, not replace it. */
 const MAX_REPLACEMENT_LENGTH = 3;
+/** Fixed phrases, and the verbs in a learner's "no want". */
+const NEGATED_BY_NO = createWordSet('matter more longer other need want like');
 
 export interface Correction {
   marker: Token;
@@ -22,12 +25,12 @@ function isCorrectiveNo(token: Token, tokens: Token[], matches: Match[]): boolea
   if (token.text !== 'no' || token.isEcho || !next) {
     return false;
   }
-  if (next.clauseIndex !== token.clauseIndex) {
+  if (next.clauseIndex !== token.clauseIndex || previous?.role === 'marker') {
     return true;
   }
-  const followsStatement =
-    previous !== undefined && (previous.role === 'question' || isStatement(previous, matches));
-  return followsStatement && !isTokenMatched(token, matches);
+  const followsStatement = previous?.role === 'content' || previous?.role === 'question';
+  const startsNegation = AUXILIARY_VERBS.has(next.text) || NEGATED_BY_NO.has(next.text);
+  return followsStatement && !startsNegation && !isTokenMatched(token, matches);
 }
 
 function isCorrection(
@@ -71,7 +74,8 @@ export function isRetracted(match: Match, corrections: Correction[]): boolean {
   return corrections.some(({ marker, replacement }) => {
     const isCompleted =
       replacement.length > 0 && replacement.every((token) => match.tokens.includes(token));
-    return match.first < marker.index && !isCompleted;
+    const hasReplacedWord = match.tokens.some(({ index }) => index === marker.index - 1);
+    return match.first < marker.index && (hasReplacedWord || !isCompleted);
   });
 }
 

@@ -35,9 +35,11 @@ function getRole(text: string, isInQuestion: boolean): Token['role'] {
 
 /** Speech arrives without punctuation, so conjunctions and subject pronouns also start clauses. */
 function startsClause({ text, followsPunctuation }: Word, previousText: string): boolean {
-  const isNewSubject = SUBJECT_PRONOUNS.has(text) && !NEGATORS.has(previousText);
-  const startsWithWord = isNewSubject || CONJUNCTIONS.has(text) || MARKERS.includes(text);
-  return followsPunctuation || (startsWithWord && !CONJUNCTIONS.has(previousText));
+  const isOpeningWord =
+    SUBJECT_PRONOUNS.has(text) || CONJUNCTIONS.has(text) || MARKERS.includes(text);
+  // "Not because of taxes" and "I don't think it is" are negated as a whole.
+  const continuesClause = previousText === 'not' || CONJUNCTIONS.has(previousText);
+  return followsPunctuation || (isOpeningWord && !continuesClause);
 }
 
 function findEchoIndexes(terms: string[], questionTerms: string[]): Set<number> {

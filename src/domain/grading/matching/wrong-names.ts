@@ -1,80 +1,100 @@
+import { once } from 'es-toolkit';
+
+import { JURISDICTIONS } from '@/domain/officeholders/jurisdictions';
 import type { DynamicAnswer } from '@/domain/questions/resolved-question';
 
 import { createMatch, isTokenMatched, type AnswerMatch, type WrongMatch } from './match';
 import type { Token } from './tokenize-transcript';
-import { getPronunciation, soundsAlike } from '../spelling/word-similarity';
+import { isEnglishWord } from '../spelling/classify-word';
+import { isFirstNameVariant } from '../spelling/is-first-name-variant';
 import { normalizeText } from '../text/normalize-words';
 import { createWordSet } from '../text/word-classes';
 
 const TITLES = createWordSet(`
-  mr mister mrs ms miss dr doctor honorable president vice senator sen representative rep
-  congressman congresswoman congressperson delegate commissioner governor gov speaker chief justice
-  judge house current new last surname lady man woman guy republican democrat
+  mr mister mrs ms dr honorable senator sen rep congressman congresswoman congressperson delegate
+  commissioner gov republican democrat america
 `);
-/** How a recognizer spells initials: "Jay Dee Vance". */
-const LETTER_NAMES = createWordSet('bee cee dee gee jay kay pee tee vee');
-const MAX_INITIALS_LENGTH = 2;
+
+const NAMES_IN_DICTIONARY = createWordSet(`
+  bill bob chip chuck don drew frank grace grant jack john mark mike nick pat ray rich rob sue
+  black brown gray green smith white young
+`);
 
 const WRONG_FIRST_NAME = { explanation: 'The last name is right, but the first name is not.' };
 
-function canPrecedeSurname({ role, text }: Token, ownNames: string[]): boolean {
-  if (role !== 'content' || TITLES.has(text)) {
-    return true;
-  }
-  if (text.length <= MAX_INITIALS_LENGTH || LETTER_NAMES.has(text)) {
-    return ownNames.some((name) => name[0] === text[0]);
-  }
-  const heard = getPronunciation(text);
-  return ownNames.some(
-    (name) => name.startsWith(text) || soundsAlike(heard, getPronunciation(name), false),
-  );
+const getPlaceWords = once(() => new Set(JURISDICTIONS.flatMap(({ name }) => normalizeText(name))));
+
+interface NameContext {
+  tokens: Token[];
+  matches: AnswerMatch[];
 }
 
-/** Finds the right surname after a word that is none of the person's names and no title. */
-function findWrongFirstName(
+function isUnmatchedName(token: Token | undefined, { matches }: NameContext): token is Token {
+  if (token?.role !== 'content' || isTokenMatched(token, matches)) {
+    return false;
+  }
+  const { text } = token;
+  const isOrdinaryWord = isEnglishWord(text) || TITLES.has(text) || getPlaceWords().has(text);
+  return !isOrdinaryWord || NAMES_IN_DICTIONARY.has(text);
+}
+
+/** Finds the right surname in another person's name: "Julia Roberts", "Scott Peters". */
+function findOtherPerson(
   match: AnswerMatch,
-  answer: DynamicAnswer | undefined,
-  tokens: Token[],
-  matches: AnswerMatch[],
+  ownNames: string[],
+  context: NameContext,
 ): WrongMatch[] {
-  const previous = tokens[match.first - 1];
-  const firstToken = tokens[match.first];
-  if (answer?.kind !== 'person' || !previous || !firstToken || firstToken.followsPunctuation) {
+  const { tokens } = context;
+  const [previous, first, next] = [
+    tokens[match.first - 1],
+    tokens[match.first],
+    tokens[match.last + 1],
+  ];
+  const isOtherName = (token: Token | undefined): boolean =>
+    isUnmatchedName(token, context) &&
+    !ownNames.some((name) => isFirstNameVariant(token.text, name));
+
+  if (isOtherName(previous) && !first?.followsPunctuation) {
+    return [createMatch(WRONG_FIRST_NAME, [{ first: match.first - 1, last: match.last }], tokens)];
+  }
+  if (isOtherName(next) && !next?.followsPunctuation) {
+    return [createMatch({}, [{ first: match.first, last: match.last + 1 }], tokens)];
+  }
+  return [];
+}
+
+function findOtherPeople(answer: DynamicAnswer, context: NameContext): WrongMatch[] {
+  if (answer.kind !== 'person') {
     return [];
   }
   const firstNames = answer.firstNames.flatMap(normalizeText);
-  const isAccepted =
-    firstNames.includes(firstToken.text) ||
-    isTokenMatched(previous, matches) ||
-    canPrecedeSurname(previous, [...firstNames, ...normalizeText(answer.text)]);
-  const fullName = { first: previous.index, last: match.last };
-  return isAccepted ? [] : [createMatch(WRONG_FIRST_NAME, [fullName], tokens)];
+  const ownMatches = context.matches.filter(({ meaning }) => meaning.text === answer.text);
+  const hasFullName = ownMatches.some(
+    ({ tokens }) => tokens.length > 1 && firstNames.includes(tokens[0]?.text ?? ''),
+  );
+  const ownNames = [...firstNames, ...normalizeText(answer.text)];
+  return hasFullName
+    ? []
+    : ownMatches.flatMap((match) => findOtherPerson(match, ownNames, context));
 }
 
-/** No rubric can list every wrong name, so any other word beside "or" counts as a guess. */
-function findAlternativeNames(tokens: Token[], matches: AnswerMatch[]): WrongMatch[] {
+/** No rubric can list every wrong name, so any other name beside "or" counts as a guess. */
+function findAlternativeNames(context: NameContext): WrongMatch[] {
+  const { tokens } = context;
   return tokens
-    .filter((token) => token.role === 'content' && !isTokenMatched(token, matches))
-    .filter(({ text }) => !TITLES.has(text))
-    .filter(({ index }) => {
-      const previousTexts = tokens.slice(Math.max(index - 2, 0), index).map(({ text }) => text);
-      return tokens[index + 1]?.text === 'or' || previousTexts.includes('or');
-    })
+    .filter((token) => isUnmatchedName(token, context))
+    .filter(({ index }) => [-2, -1, 1].some((offset) => tokens[index + offset]?.text === 'or'))
     .map(({ index }) => createMatch({}, [{ first: index, last: index }], tokens));
 }
 
 /** Finds the wrong answers to a dynamic question that depend on today's names. */
 export function findWrongNames(
   dynamicAnswers: DynamicAnswer[],
-  tokens: Token[],
-  matches: AnswerMatch[],
+  context: NameContext,
 ): WrongMatch[] {
-  if (dynamicAnswers.every(({ kind }) => kind === 'noOffice')) {
+  if (dynamicAnswers.length === 0) {
     return [];
   }
-  const wrongFirstNames = matches.flatMap((match) => {
-    const answer = dynamicAnswers.find(({ text }) => text === match.meaning.text);
-    return findWrongFirstName(match, answer, tokens, matches);
-  });
-  return [...wrongFirstNames, ...findAlternativeNames(tokens, matches)];
+  const otherPeople = dynamicAnswers.flatMap((answer) => findOtherPeople(answer, context));
+  return [...otherPeople, ...findAlternativeNames(context)];
 }

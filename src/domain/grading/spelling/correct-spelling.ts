@@ -1,98 +1,82 @@
-import { isKnownWord, type Lexicon } from './lexicon';
+import { classifyWord, type WordClass } from './classify-word';
+import { countTypos } from './count-typos';
+import { findSoundAlike } from './find-sound-alike';
+import { HOMOPHONES } from './homophones';
+import { joinFragments } from './join-fragments';
+import type { Lexicon } from './lexicon';
 import { splitJoinedWords } from './split-joined-words';
-import { countTypos, getPronunciation, soundsAlike } from './word-similarity';
-import { getNumeralsByWord } from '../text/number-words';
 import { rewriteWords, type Rewrite } from '../text/rewrite-words';
 import type { Word } from '../text/split-words';
-import { isFunctionWord, NEGATORS } from '../text/word-classes';
 
 /** A recognizer writes one unfamiliar word as up to this many familiar ones. */
-const FRAGMENT_COUNTS = [4, 3, 2];
-const MIN_JOINED_LENGTH = 5;
+const MAX_FRAGMENT_COUNT = 4;
 
-function findTypoCorrection(
-  text: string,
-  lexicon: Lexicon,
-): { word: string; typoCount: number } | null {
-  let best = null;
-  for (const word of [...lexicon.words, ...getNumeralsByWord().keys()]) {
+interface TypoCorrection {
+  word: string;
+  typoCount: number;
+}
+
+function findTypoCorrection(text: string, candidates: Iterable<string>): TypoCorrection | null {
+  let correction: TypoCorrection | null = null;
+  for (const word of candidates) {
     const typoCount = countTypos(text, word);
-    if (typoCount !== null && (!best || typoCount < best.typoCount)) {
-      best = { word, typoCount };
-    }
     if (typoCount === 1) {
-      break;
+      return { word, typoCount };
+    }
+    if (typoCount !== null) {
+      correction ??= { word, typoCount };
     }
   }
-  return best;
+  return correction;
 }
 
-function findSoundAlike(texts: string[], index: number, lexicon: Lexicon): string | undefined {
-  const heard = getPronunciation(texts[index] ?? '');
-  const previousWord = texts.slice(0, index).findLast((text) => !isFunctionWord(text)) ?? '';
-  const nextWord = texts.slice(index + 1).find((text) => !isFunctionWord(text)) ?? '';
-  return lexicon.getKeywords().find((keyword) => {
-    const hasNeighbour = keyword.neighbours.has(previousWord) || keyword.neighbours.has(nextWord);
-    return soundsAlike(heard, keyword, hasNeighbour && !texts.includes(keyword.text));
-  })?.text;
+function correctTyping(text: string, lexicon: Lexicon): string[] | null {
+  const correction = findTypoCorrection(text, lexicon.words);
+  if (correction?.typoCount === 1) {
+    return [correction.word];
+  }
+  return splitJoinedWords(text, lexicon) ?? (correction && [correction.word]);
 }
 
-/** Joins the fragments of one word: "thanks giving", "Louise Anna". */
-function joinFragments(
-  fragments: string[],
-  isKnown: boolean,
+function correctWord(
+  texts: string[],
+  index: number,
+  wordClass: WordClass,
   lexicon: Lexicon,
-): string | undefined {
-  const text = fragments.join('');
-  if (text.length < MIN_JOINED_LENGTH || fragments.every((word) => lexicon.words.has(word))) {
-    return undefined;
-  }
-  if (lexicon.words.has(text)) {
-    return text;
-  }
-  if (isKnown || fragments.some((fragment) => NEGATORS.has(fragment))) {
-    return undefined;
-  }
-  const heard = getPronunciation(text);
-  return lexicon
-    .getKeywords()
-    .find(
-      (keyword) =>
-        Math.abs(keyword.text.length - text.length) <= 3 &&
-        !fragments.includes(keyword.text) &&
-        soundsAlike(heard, keyword, false) &&
-        fragments.every((fragment) => countTypos(fragment, keyword.text) === null),
-    )?.text;
-}
-
-function correctWord(texts: string[], index: number, lexicon: Lexicon): string[] | null {
+): string[] | null {
   const text = texts[index] ?? '';
-  const typoCorrection = findTypoCorrection(text, lexicon);
-  if (typoCorrection?.typoCount === 1) {
-    return [typoCorrection.word];
+  const homophone = HOMOPHONES.get(text);
+  if (homophone && lexicon.words.has(homophone) && !lexicon.words.has(text)) {
+    return [homophone];
   }
-  const joinedWords = splitJoinedWords(text, lexicon);
-  if (joinedWords) {
-    return joinedWords;
+  if (wordClass === 'known') {
+    return null;
   }
-  const word = typoCorrection?.word ?? findSoundAlike(texts, index, lexicon);
-  return word ? [word] : null;
+  const typedWords = wordClass === 'unknown' ? correctTyping(text, lexicon) : null;
+  if (typedWords) {
+    return typedWords;
+  }
+  const soundAlike = findSoundAlike({ texts, start: index, end: index + 1 }, wordClass, lexicon);
+  return soundAlike ? [soundAlike] : null;
 }
 
 /** Rewrites typing errors and a recognizer's sound-alikes as words of `lexicon`. */
 export function correctSpelling(words: Word[], lexicon: Lexicon): Word[] {
   const texts = words.map(({ text }) => text);
-  const knownFlags = texts.map((text) => isKnownWord(text, lexicon));
+  const wordClasses = texts.map((text) => classifyWord(text, lexicon));
 
-  return rewriteWords(words, (index): Rewrite | null => {
-    for (const wordCount of FRAGMENT_COUNTS.filter((count) => index + count <= words.length)) {
-      const isKnown = !knownFlags.slice(index, index + wordCount).includes(false);
-      const word = joinFragments(texts.slice(index, index + wordCount), isKnown, lexicon);
+  return rewriteWords(words, (start): Rewrite | null => {
+    for (let end = start + 2; end <= Math.min(start + MAX_FRAGMENT_COUNT, texts.length); end += 1) {
+      const word = joinFragments({ texts, start, end }, wordClasses, lexicon);
       if (word) {
-        return { wordCount, texts: [word] };
+        return { wordCount: end - start, texts: [word] };
       }
     }
-    const correctedTexts = knownFlags[index] ? null : correctWord(texts, index, lexicon);
-    return correctedTexts && { wordCount: 1, texts: correctedTexts };
+    const correctedTexts = correctWord(texts, start, wordClasses[start] ?? 'known', lexicon);
+    // "Ronald" is one letter from "Donald", so first names have their own, stricter check.
+    if (!correctedTexts || correctedTexts.every((text) => lexicon.firstNames.includes(text))) {
+      return null;
+    }
+    return { wordCount: 1, texts: correctedTexts };
   });
 }

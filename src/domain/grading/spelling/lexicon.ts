@@ -1,76 +1,78 @@
 import { once } from 'es-toolkit';
 
-import { getProtectedWords } from './protected-words';
-import { getPronunciation, type Pronunciation } from './word-similarity';
-import { getTerm } from '../text/get-term';
-import { getNumeralsByWord, isNumberHomophone, readRomanNumeral } from '../text/number-words';
-import { getReplaceableWords } from '../text/replace-phrases';
+import type { Question } from '@/domain/questions/question';
+import type { DynamicAnswer } from '@/domain/questions/resolved-question';
+
+import { getPronunciation, type Pronunciation } from './pronunciation';
+import { getNumeralsByWord } from '../text/number-words';
 import { splitWords } from '../text/split-words';
-import { IGNORED_WORDS, isFunctionWord, NEGATORS } from '../text/word-classes';
+import { isFunctionWord } from '../text/word-classes';
 
 /** A word of an official answer. Only these are matched by sound. */
 export interface Keyword extends Pronunciation {
   /** The words directly before and after it in the answers. */
-  neighbours: Set<string>;
+  neighbours: string[];
 }
 
 /** The words that spelling correction knows for one question. */
 export interface Lexicon {
+  /** The words of the official answers come first, so a typo resolves to them. */
   words: Set<string>;
   getKeywords: () => Keyword[];
+  expectsName: boolean;
+  firstNames: string[];
 }
 
-const INFLECTION_PATTERN = /(s|es|d|ed|ing)$/;
+/** Normalization removes or rewrites these, so no rubric's vocabulary has them. */
+const GENERAL_WORDS = ['the', 'their', 'united', 'states'];
+const KEYWORD_PATTERN = /^[a-z]{2}/;
 
-function listKeywords(answers: string[]): Keyword[] {
+function listTexts(text: string): string[] {
+  return splitWords(text).map((word) => word.text);
+}
+
+function listSpokenForms(answer: DynamicAnswer): string[] {
+  if (answer.kind === 'person') {
+    return answer.surnames.flatMap((surname) =>
+      answer.firstNames.map((firstName) => `${firstName} ${surname}`),
+    );
+  }
+  return answer.kind === 'term' ? answer.acceptedForms : [];
+}
+
+function listKeywords(answerWords: string[][]): Keyword[] {
   const keywords = new Map<string, Keyword>();
-  for (const answer of answers) {
-    const texts = splitWords(answer)
-      .map(({ text }) => text)
-      .filter((text) => !isFunctionWord(text) && text.length > 1);
+  for (const words of answerWords) {
+    const texts = words.filter((text) => !isFunctionWord(text) && KEYWORD_PATTERN.test(text));
     texts.forEach((text, index) => {
-      const keyword = keywords.get(text) ?? { ...getPronunciation(text), neighbours: new Set() };
-      for (const neighbour of [texts[index - 1], texts[index + 1]]) {
-        if (neighbour) {
-          keyword.neighbours.add(neighbour);
-        }
-      }
+      const keyword = keywords.get(text) ?? { ...getPronunciation(text), neighbours: [] };
+      keyword.neighbours.push(...texts.filter((_text, other) => Math.abs(other - index) === 1));
       keywords.set(text, keyword);
     });
   }
   return [...keywords.values()].filter(({ codes }) => codes[0] !== '');
 }
 
-export function createLexicon(words: string[], answers: string[]): Lexicon {
+export function createLexicon(
+  question: Question,
+  vocabulary: string,
+  dynamicAnswers: DynamicAnswer[],
+): Lexicon {
+  const answerWords = [...question.answers, ...dynamicAnswers.flatMap(listSpokenForms)].map(
+    listTexts,
+  );
   return {
-    words: new Set([...words, ...IGNORED_WORDS, 'and', 'united', 'states']),
-    getKeywords: once(() => listKeywords(answers)),
+    words: new Set([
+      ...answerWords.flat(),
+      ...vocabulary.split(' '),
+      ...listTexts(question.text),
+      ...getNumeralsByWord().keys(),
+      ...GENERAL_WORDS,
+    ]),
+    getKeywords: once(() => listKeywords(answerWords)),
+    expectsName: dynamicAnswers.length > 0,
+    firstNames: dynamicAnswers.flatMap((answer) =>
+      answer.kind === 'person' ? answer.firstNames.flatMap(listTexts) : [],
+    ),
   };
-}
-
-/** True for the words that carry an answer to this question, or the grammar around one. */
-export function isExpectedWord(text: string, lexicon: Lexicon): boolean {
-  return lexicon.words.has(text) || isFunctionWord(text) || getNumeralsByWord().has(text);
-}
-
-/** A known word is taken as written, so no number or civics term is corrected into another. */
-export function isKnownWord(text: string, lexicon: Lexicon): boolean {
-  return (
-    isExpectedWord(text, lexicon) ||
-    getProtectedWords().has(text) ||
-    getReplaceableWords().has(text) ||
-    NEGATORS.has(text) ||
-    isNumberHomophone(text) ||
-    readRomanNumeral(text) !== null ||
-    /^\d/.test(text) ||
-    isInflectionOfKnownWord(text, lexicon)
-  );
-}
-
-function isInflectionOfKnownWord(text: string, lexicon: Lexicon): boolean {
-  const baseForm = text.replace(INFLECTION_PATTERN, '');
-  return [baseForm, `${baseForm}e`, `${text}s`].some(
-    (form) =>
-      (lexicon.words.has(form) || getProtectedWords().has(form)) && getTerm(form) === getTerm(text),
-  );
 }

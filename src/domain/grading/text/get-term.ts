@@ -46,12 +46,13 @@ const IRREGULAR_FORMS = {
   take: 'took taken',
   teach: 'taught',
   tell: 'told',
+  win: 'won',
   woman: 'women womens',
   write: 'wrote written',
 };
 
 /** The stemmer would equate "communism" with "community", and "Declaration" with "declared". */
-const UNSTEMMED_PATTERN = /ism$|^(declaration|news|use|one)$/;
+const UNSTEMMED_PATTERN = /ism$|^(declaration|natural|news|use|one)$/;
 
 const getBaseForms = once(
   () =>

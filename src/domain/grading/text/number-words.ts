@@ -14,7 +14,6 @@ const DIGITS_PATTERN = /^([\d,]+)(st|nd|rd|th)?s?$/;
 /** Words that a recognizer writes for a spoken number. */
 const NUMBER_HOMOPHONES = new Map(
   Object.entries({
-    won: 1,
     to: 2,
     too: 2,
     tree: 3,
@@ -31,7 +30,9 @@ const NUMBER_HOMOPHONES = new Map(
   }),
 );
 const WORDS_AFTER_NUMBER = createWordSet('year years hundred senators');
-const WORDS_BEFORE_NUMBER = createWordSet('july number twenty thirty seventy eighty');
+const WORDS_BEFORE_NUMBER = createWordSet(
+  'is it has gets maybe july number twenty thirty seventy eighty',
+);
 
 export const getNumeralsByWord = once(() => {
   const numerals = new Map<string, Numeral>();
@@ -49,11 +50,11 @@ export function isNumberHomophone(text: string): boolean {
 /** True for "for years", "July for" and a lone "for"; false for "elected for how long". */
 function isNumberPosition(words: Word[], index: number): boolean {
   const nextWord = words[index + 1];
-  const followsNumberPrefix = WORDS_BEFORE_NUMBER.has(words[index - 1]?.text ?? '');
+  const previousWord = words[index - 1];
   if (!nextWord) {
-    return followsNumberPrefix || words.slice(0, index).every(({ text }) => isFunctionWord(text));
+    return !previousWord || WORDS_BEFORE_NUMBER.has(previousWord.text);
   }
-  const isInJulyDate = words[index - 1]?.text === 'july' || words[index + 2]?.text === 'july';
+  const isInJulyDate = previousWord?.text === 'july' || words[index + 2]?.text === 'july';
   return isInJulyDate || WORDS_AFTER_NUMBER.has(nextWord.text);
 }
 

@@ -13,7 +13,8 @@ const THINKING_ALOUD = `let me think, let me see, let me remember, let me try, l
   just a second, one minute, a minute, give me a second, give me a moment, give me a minute,
   give me one second, wait a second, wait a moment, wait a minute, hold on, hang on, good question,
   hard question, a hard one, how do you say, how you say, how to say, what is the word, in english,
-  sorry for my english, sorry my english, my english is not good, or something, or so,
+  sorry for my english, sorry my english, sorry i am nervous, sorry im nervous,
+  my english is not good, or something, or so,
   something like that, more or less, final answer`;
 
 const HEDGES = `not sure, not so sure, not too sure, not very sure, not really sure, no sure,
@@ -21,7 +22,7 @@ const HEDGES = `not sure, not so sure, not too sure, not very sure, not really s
   not positive, if im not wrong, if i am not wrong, if im not mistaken, if i am not mistaken,
   if i remember right, if i remember correctly, if i remember well, i could be wrong,
   i may be wrong, i might be wrong, maybe im wrong, maybe i am wrong, no doubt, no problem,
-  isnt it, is it not, wasnt it, pretty sure, not only, not just`;
+  isnt it, is it not, wasnt it, pretty sure`;
 
 /** Each replacement with the comma-separated phrases that it replaces. The longest phrase wins. */
 export const PHRASE_REPLACEMENTS: Record<string, string> = {
@@ -34,7 +35,8 @@ export const PHRASE_REPLACEMENTS: Record<string, string> = {
   [REPHRASE_MARKER]: 'i mean, sorry, wait, actually',
   [GIVE_UP_MARKER]: `dont know, do not know, no know, not know, dunno, idk, no idea, no clue,
     dont remember, do not remember, no remember, not remember, cant remember, cannot remember,
-    can not remember, dont recall, i forgot, i forget, dont understand, do not understand, skip`,
+    can not remember, dont recall, i forgot, i forget, dont understand, do not understand, skip,
+    dont have any idea, do not have any idea, dont have the answer, do not have the answer`,
 
   not: 'dont think, do not think, dont believe it, do not believe it, rather than, anything but',
   'do not': 'dont, doesnt, didnt',
@@ -58,7 +60,7 @@ export const PHRASE_REPLACEMENTS: Record<string, string> = {
   yes: 'yeah, yep, yea',
   okay: 'ok, alright',
   madam: 'maam',
-  nobody: 'no one, noone, no body',
+  nobody: 'no one, know one, noone, no body',
   'no 100': 'no one hundred',
   everyone: 'everybody, every body',
   people: 'ppl',
@@ -67,7 +69,8 @@ export const PHRASE_REPLACEMENTS: Record<string, string> = {
   dc: 'd c, district of columbia, dee cee, dee see',
   'world war': 'ww, w w',
   'world war 1': 'wwi, ww i, world war i, world war won, world war l',
-  'world war 2': 'wwii, wwll, world war ll, world war to, world war too',
+  'world war 2':
+    'wwii, wwll, world war ll, world war 11, world war eleven, world war to, world war too',
   'world war maybe': 'world war i think, world war i guess, world war i believe',
   ussr: 'u s s r',
   'september 11': 'nine eleven, 911, 9 11',

@@ -4,7 +4,7 @@ export function createWordSet(words: string): Set<string> {
 
 /** Learners omit and add these freely, so transcripts and patterns both drop them. */
 export const IGNORED_WORDS = createWordSet(`
-  the a an of my our your their his her very really just also please
+  the a an this of my our your their his her very really just also please
 `);
 
 export const NEGATORS = createWordSet(`
@@ -24,13 +24,13 @@ export const CONJUNCTIONS = createWordSet(`
 
 /** These introduce background ("after Congress passes it"), not an answer. */
 export const ASIDE_MARKERS = createWordSet(`
-  after before when if once while until than unlike with from under over above against during
+  after before then when if once while until than unlike with from under over above against during
   including behind across beside near
 `);
 
 const OTHER_FUNCTION_WORDS = createWordSet(`
-  me him us them this that these those there here what who whom whose where why how to in on at by
-  for as about into like some any something thing things one ones kind sort yes okay well now again
+  me him us them that these those there here what who whom whose where why how to in on at by
+  for as about into like some any something thing things one ones kind sort yes okay well now again too still
   probably perhaps possibly definitely certainly basically exactly obviously course sure think guess
   believe say said know remember mean answer question name named called sir madam officer hello
   right correct easy total currently today

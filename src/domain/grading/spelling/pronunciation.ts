@@ -1,0 +1,72 @@
+import measureEditDistance from 'damerau-levenshtein';
+import { doubleMetaphone } from 'double-metaphone';
+
+import { areOpposites } from './are-opposites';
+
+/** Many unrelated words share a shorter code. */
+const MIN_LONG_CODE_LENGTH = 4;
+
+type PhoneticMatch = 'sameLong' | 'sameShort' | 'closeLong' | 'closeShort' | 'distantLong';
+
+/**
+ * The least spelling similarity, from 0 to 1, that confirms each phonetic match. A word is
+ * expected where its neighbour already belongs to the answer, as in "Supreme cord".
+ */
+const MIN_SIMILARITIES = {
+  englishWord: { sameLong: 0.5, sameShort: 0.8, closeLong: 0.85 },
+  expectedEnglishWord: { sameLong: 0.3, sameShort: 0.3, closeLong: 0.5, closeShort: 0.5 },
+  firstName: { sameLong: 0.35, sameShort: 0.4 },
+  unknownWord: { sameLong: 0.35, sameShort: 0.5, closeLong: 0.6 },
+  expectedUnknownWord: {
+    sameLong: 0.3,
+    sameShort: 0.3,
+    closeLong: 0.4,
+    closeShort: 0.4,
+    distantLong: 0.5,
+  },
+};
+
+export type WordContext = keyof typeof MIN_SIMILARITIES;
+
+export interface Pronunciation {
+  text: string;
+  /** The primary and the alternative Double Metaphone code. */
+  codes: [string, string];
+}
+
+export function getPronunciation(text: string): Pronunciation {
+  return { text, codes: doubleMetaphone(text) };
+}
+
+function compareCodes(heard: Pronunciation, target: Pronunciation): PhoneticMatch | null {
+  const [heardCode, alternativeCode] = heard.codes;
+  const [targetCode] = target.codes;
+  const isLong = targetCode.length >= MIN_LONG_CODE_LENGTH;
+  if (target.codes.includes(heardCode) || target.codes.includes(alternativeCode)) {
+    return isLong ? 'sameLong' : 'sameShort';
+  }
+  const sharesEdge = heardCode[0] === targetCode[0] || heardCode.at(-1) === targetCode.at(-1);
+  if (!sharesEdge || Math.abs(heardCode.length - targetCode.length) > 1) {
+    return null;
+  }
+  const { steps } = measureEditDistance(heardCode, targetCode);
+  if (steps === 1) {
+    return isLong ? 'closeLong' : 'closeShort';
+  }
+  return steps === 2 && targetCode.length > MIN_LONG_CODE_LENGTH ? 'distantLong' : null;
+}
+
+/** Whether a recognizer could write `heard` for `target`. */
+export function soundsAlike(
+  heard: Pronunciation,
+  target: Pronunciation,
+  context: WordContext,
+): boolean {
+  const minSimilarities: Partial<Record<PhoneticMatch, number>> = MIN_SIMILARITIES[context];
+  const phoneticMatch = compareCodes(heard, target);
+  const minSimilarity = phoneticMatch && minSimilarities[phoneticMatch];
+  if (!minSimilarity || areOpposites(heard.text, target.text)) {
+    return false;
+  }
+  return measureEditDistance(heard.text, target.text).similarity >= minSimilarity;
+}
