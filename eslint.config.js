@@ -1,7 +1,7 @@
-const { readdirSync } = require('node:fs');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
+const { readdirSync } = require('node:fs');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.bench.tsx', 'test/**', 'e2e/**'];
@@ -35,7 +35,7 @@ const featureZones = readdirSync('src/features').map((feature) => ({
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 const hermesRestrictions = [
   { property: 'toSorted' },
-  { property: 'toArray' },
+
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
@@ -116,7 +116,7 @@ module.exports = defineConfig([
         { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
         {
           selector:
-            "MemberExpression[property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop)$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name='Object'])",
+            "MemberExpression[property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name='Object'])",
           message: 'Hermes does not implement iterator helpers; spread the iterator first.',
         },
       ],
