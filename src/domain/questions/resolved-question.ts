@@ -1,3 +1,5 @@
+import { xor } from 'es-toolkit';
+
 import type { Question } from './question';
 
 /** One accepted answer to a dynamic question, for this user and today's date. */
@@ -19,4 +21,9 @@ export interface ResolvedQuestion extends Question {
   answerStatus: AnswerStatus;
   /** Parallel to `answers` for a dynamic question; empty otherwise. */
   dynamicAnswers: DynamicAnswer[];
+}
+
+/** True when a dynamic question has known answers today that differ from `earlierAnswers`. */
+export function hasAnswerChanged(question: ResolvedQuestion, earlierAnswers: string[]): boolean {
+  return question.dynamicAnswers.length > 0 && xor(question.answers, earlierAnswers).length > 0;
 }

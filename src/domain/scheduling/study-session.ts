@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '@/domain/calendar/calendar-date';
+import { spokenModeSchema } from '@/domain/settings/settings';
+
+export const studySessionSchema = z.object({
+  id: z.string(),
+  startedAt: timestampSchema,
+  cardsReviewed: z.int().nonnegative(),
+  inviteShown: z.boolean(),
+  spokenMode: spokenModeSchema,
+});
+export type StudySession = z.infer<typeof studySessionSchema>;
