@@ -25,8 +25,6 @@ export interface DiagnosticsState {
   /** Does nothing while the diagnostics switch is off. */
   recordEvent: (kind: DiagnosticKind, detail: string) => void;
   clearEvents: () => void;
-  /** Empties the state without a write; `deleteAllData` removes the stored keys. */
-  resetState: () => void;
 }
 
 export async function loadDiagnosticsStore(
@@ -50,7 +48,6 @@ export async function loadDiagnosticsStore(
         }
       },
       clearEvents: () => saveEvents([]),
-      resetState: () => set({ events: [] }),
     };
   });
 }

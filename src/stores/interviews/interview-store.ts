@@ -1,0 +1,179 @@
+import { keyBy } from 'es-toolkit';
+import { nanoid } from 'nanoid/non-secure';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { getFullInterviewAccess } from '@/domain/billing/entitlement';
+import { indexAnswers, isMiss, reindexAnswer, type GapIndex } from '@/domain/interview/gaps';
+import {
+  closeInterview,
+  getOutcome,
+  refundsFreeInterview,
+  type Interview,
+  type InterviewKind,
+} from '@/domain/interview/interview';
+import {
+  createInterviewAnswer,
+  type GapStatus,
+  type GradedAnswer,
+  type InterviewAnswer,
+} from '@/domain/interview/interview-answer';
+import {
+  createInterviewHistory,
+  type InterviewHistory,
+} from '@/domain/interview/interview-history';
+import type { TestVersion } from '@/domain/questions/test-version';
+
+import type { EntitlementState } from '../entitlement-store';
+import type { StoreContext } from '../store-context';
+import type { StudyState } from '../study-store';
+import { GAP_INDEX_RECORD, loadInterviewIndex, writeIndexPage } from './interview-index';
+import {
+  readInterviewRecord,
+  writeInterviewRecord,
+  type InterviewRecord,
+} from './interview-record';
+
+export interface InterviewState {
+  history: InterviewHistory;
+  gapIndex: GapIndex;
+  /** The records started or loaded since launch, by interview id. */
+  records: Record<string, InterviewRecord>;
+  startInterview: (kind: InterviewKind, testVersion: TestVersion) => Interview;
+  /** Also closes the interview when `answer` decides its outcome. */
+  saveAnswer: (interviewId: string, answer: GradedAnswer) => void;
+  abandonOpenInterviews: () => void;
+  /** Adds the record to `records`, unless it is absent or invalid. Rejects on a storage error. */
+  loadRecord: (interviewId: string) => Promise<void>;
+  /** Applies Again once for each missed answer to `questionIds` in a loaded record. */
+  addGapsToStudy: (interviewId: string, questionIds: string[]) => void;
+  disputeAnswer: (interviewId: string, questionId: string) => void;
+}
+
+export async function loadInterviewStore(
+  context: StoreContext,
+  entitlementStore: StoreApi<EntitlementState>,
+  studyStore: StoreApi<StudyState>,
+): Promise<StoreApi<InterviewState>> {
+  const { services, writer } = context;
+  const storedIndex = await loadInterviewIndex(context);
+
+  return createStore<InterviewState>((set, get) => {
+    function saveRecord(record: InterviewRecord): void {
+      writeInterviewRecord(writer, record);
+      set({ records: { ...get().records, [record.interview.id]: record } });
+    }
+
+    function saveGapIndex(gapIndex: GapIndex): void {
+      writer.writeRecord(GAP_INDEX_RECORD, gapIndex);
+      set({ gapIndex });
+    }
+
+    /** The index page is written last: launch repairs any interview that is missing from it. */
+    function closeRecord({ interview: openInterview, answers }: InterviewRecord): void {
+      const interview = closeInterview(openInterview, answers, services.clock.getNow());
+      if (refundsFreeInterview(interview, answers.length)) {
+        entitlementStore.getState().setFreeInterviewUsed(false);
+      }
+      saveRecord({ interview, answers });
+      saveGapIndex(indexAnswers(get().gapIndex, interview, answers));
+      const interviews = [interview, ...get().history.closed];
+      writeIndexPage(writer, interviews, interview);
+      set({ history: createInterviewHistory(interviews) });
+    }
+
+    function setGapStatus(
+      record: InterviewRecord,
+      targets: InterviewAnswer[],
+      gapStatus: GapStatus,
+    ): void {
+      const answers = record.answers.map((answer) =>
+        targets.includes(answer) ? { ...answer, gapStatus } : answer,
+      );
+      saveRecord({ ...record, answers });
+      for (const answer of targets) {
+        saveGapIndex(reindexAnswer(get().gapIndex, { ...answer, gapStatus }));
+      }
+    }
+
+    return {
+      history: createInterviewHistory(storedIndex.interviews),
+      gapIndex: storedIndex.gapIndex,
+      records: keyBy(storedIndex.openRecords, (record) => record.interview.id),
+
+      startInterview(kind, testVersion) {
+        const { entitlement, setFreeInterviewUsed } = entitlementStore.getState();
+        const interview: Interview = {
+          id: nanoid(),
+          testVersion,
+          kind,
+          startedAt: services.clock.getNow(),
+          endedAt: null,
+          status: 'inProgress',
+          correctCount: 0,
+          askedCount: 0,
+          usesFreeInterview: kind === 'full' && getFullInterviewAccess(entitlement) === 'free',
+        };
+        saveRecord({ interview, answers: [] });
+        if (interview.usesFreeInterview) {
+          setFreeInterviewUsed(true);
+        }
+        return interview;
+      },
+
+      saveAnswer(interviewId, answer) {
+        const record = get().records[interviewId];
+        if (record?.interview.status !== 'inProgress') {
+          return;
+        }
+        const answers = [...record.answers, createInterviewAnswer(interviewId, answer)];
+        const verdicts = answers.map(({ verdict }) => verdict);
+        if (getOutcome(record.interview, verdicts) === null) {
+          saveRecord({ ...record, answers });
+        } else {
+          closeRecord({ ...record, answers });
+        }
+        studyStore.getState().extendStreak();
+      },
+
+      abandonOpenInterviews() {
+        Object.values(get().records)
+          .filter((record) => record.interview.status === 'inProgress')
+          .forEach(closeRecord);
+      },
+
+      async loadRecord(interviewId) {
+        if (get().records[interviewId]) {
+          return;
+        }
+        const record = await readInterviewRecord(services.storage, interviewId);
+        if (record) {
+          // A copy that was loaded and changed during the read takes precedence.
+          set({ records: { [interviewId]: record, ...get().records } });
+        }
+      },
+
+      addGapsToStudy(interviewId, questionIds) {
+        const record = get().records[interviewId];
+        if (!record) {
+          return;
+        }
+        const targets = record.answers.filter(
+          ({ questionId, gapStatus }) => gapStatus === 'open' && questionIds.includes(questionId),
+        );
+        studyStore.getState().scheduleMissedCards(targets.map(({ questionId }) => questionId));
+        setGapStatus(record, targets, 'added');
+      },
+
+      disputeAnswer(interviewId, questionId) {
+        const record = get().records[interviewId];
+        if (!record) {
+          return;
+        }
+        const targets = record.answers.filter(
+          (answer) => answer.questionId === questionId && isMiss(answer.gapStatus),
+        );
+        setGapStatus(record, targets, 'disputed');
+      },
+    };
+  });
+}
