@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+
+import type { SpeechAvailability } from '@/hooks/use-speech-availability';
+import { openSystemSettings } from '@/lib/open-link';
+
+import { Notice } from './Notice';
+import { TextButton } from './TextButton';
+
+export function MicrophoneDeniedNotice(): ReactNode {
+  return (
+    <Notice
+      kind="warning"
+      message="The microphone or dictation is off, so please type your answers. To speak, turn it on in your phone’s settings."
+    >
+      <TextButton
+        role="link"
+        icon="settings-outline"
+        label="Open settings"
+        onPress={openSystemSettings}
+      />
+    </Notice>
+  );
+}
+
+/** Says why the app does not listen on this phone. It shows nothing when the app can listen. */
+export function SpeechNotice({ availability, downloadLanguage }: SpeechAvailability): ReactNode {
+  const [hasRequestedDownload, setHasRequestedDownload] = useState(false);
+
+  function requestDownload(): void {
+    setHasRequestedDownload(true);
+    void downloadLanguage();
+  }
+
+  switch (availability) {
+    case 'permissionDenied':
+      return <MicrophoneDeniedNotice />;
+    case 'languageMissing':
+      return (
+        <Notice
+          kind="info"
+          message={
+            hasRequestedDownload
+              ? 'The download can take a few minutes on Wi-Fi. Until it ends, you type your answers.'
+              : 'To understand you without the internet, this phone must download English. Until then, you type your answers.'
+          }
+        >
+          <TextButton icon="download-outline" label="Download English" onPress={requestDownload} />
+        </Notice>
+      );
+    case 'unsupported':
+      return (
+        <Notice
+          kind="info"
+          message="This phone can’t understand speech without sending your voice away. To keep it private, you type your answers."
+        />
+      );
+    default:
+      return null;
+  }
+}
