@@ -1,0 +1,69 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { OfficerPoster } from '@/components/OfficerPoster';
+import { useIsCompact } from '@/hooks/use-is-compact';
+import { BANNER_GRADIENT, colors } from '@/theme/colors';
+import { radius, spacing } from '@/theme/layout';
+
+interface AudioStageProps {
+  isSmall: boolean;
+  isSpeaking: boolean;
+  hasVideoFailed: boolean;
+  replayButton: ReactNode;
+}
+
+/** The officer's portrait, for a round without video. Its ring lights up while he speaks. */
+export function AudioStage({
+  isSmall,
+  isSpeaking,
+  hasVideoFailed,
+  replayButton,
+}: AudioStageProps): ReactNode {
+  const isRow = useIsCompact() || isSmall;
+  const portraitSize = isRow ? 56 : 124;
+  const idleCaption = hasVideoFailed ? 'No video right now. Audio only.' : 'Your turn';
+
+  return (
+    <LinearGradient
+      colors={BANNER_GRADIENT}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.stage, isRow && styles.row]}
+    >
+      <View style={[styles.ring, isSpeaking && styles.speakingRing]}>
+        <View style={[styles.portrait, { width: portraitSize, height: portraitSize }]}>
+          <View style={styles.closeUp}>
+            <OfficerPoster />
+          </View>
+        </View>
+      </View>
+      <View style={isRow && styles.rowText}>
+        <AppText variant="strong" color={colors.onPrimary} isCentered={!isRow}>
+          Practice officer
+        </AppText>
+        <AppText variant="caption" color={colors.onPrimary} isCentered={!isRow}>
+          {isSpeaking ? 'Speaking…' : idleCaption}
+        </AppText>
+      </View>
+      {replayButton}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.banner,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  rowText: { flexGrow: 1, flexBasis: 80 },
+  ring: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.bannerHighlight },
+  speakingRing: { backgroundColor: colors.hintOutline },
+  portrait: { borderRadius: radius.pill, overflow: 'hidden' },
+  closeUp: { flex: 1, transform: [{ scale: 1.3 }, { translateY: '8%' }] },
+});

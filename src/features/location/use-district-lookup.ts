@@ -1,0 +1,70 @@
+import { TimeoutError, withTimeout } from 'es-toolkit';
+import { useState } from 'react';
+
+import type { Residence } from '@/domain/officeholders/location';
+import { useAppContext, useDiagnosticsStore, useLocationStore } from '@/hooks/app-context';
+import { useOfficeholders } from '@/hooks/use-officeholders';
+import type { DistrictMatch, LookupResult } from '@/services/district-lookup/district-lookup';
+
+import type { Address } from './use-address-form';
+
+export const LOOKUP_TIMEOUT_MS = 8000;
+
+export type LookupPhase =
+  | { name: 'editing' | 'searching' | 'failed' }
+  | { name: 'notFound'; zipStates: string[] }
+  | { name: 'choosing'; state: string; candidates: DistrictMatch[] }
+  | { name: 'found' | 'saved'; residence: Residence };
+
+export interface LookupController {
+  phase: LookupPhase;
+  setPhase: (phase: LookupPhase) => void;
+  lookUpAddress: (address: Address) => Promise<void>;
+}
+
+function getResultPhase(result: LookupResult, state: string): LookupPhase {
+  switch (result.outcome) {
+    case 'found':
+      return { name: 'found', residence: { state, district: result.district } };
+    case 'ambiguous':
+      return { name: 'choosing', state, candidates: result.candidates };
+    case 'notFound':
+      return { name: 'notFound', zipStates: result.zipStates };
+  }
+}
+
+export function useDistrictLookup(): LookupController {
+  const { districtLookup } = useAppContext().services;
+  const officeholders = useOfficeholders();
+  const location = useLocationStore((state) => state.location);
+  const recordEvent = useDiagnosticsStore((state) => state.recordEvent);
+  const [phase, setPhase] = useState<LookupPhase>(
+    location ? { name: 'saved', residence: location } : { name: 'editing' },
+  );
+
+  async function findResultPhase({ street, zip, state }: Address): Promise<LookupPhase> {
+    try {
+      const result = await withTimeout(
+        () => districtLookup.lookup(street, zip, state, officeholders),
+        LOOKUP_TIMEOUT_MS,
+      );
+      return getResultPhase(result, state);
+    } catch (error) {
+      recordEvent(
+        'lookupFail',
+        error instanceof TimeoutError ? 'timeout' : 'district data unavailable',
+      );
+      return { name: 'failed' };
+    }
+  }
+
+  async function lookUpAddress(address: Address): Promise<void> {
+    const searchingPhase: LookupPhase = { name: 'searching' };
+    setPhase(searchingPhase);
+    const resultPhase = await findResultPhase(address);
+    // An edit during the lookup changes the phase, and makes this result obsolete.
+    setPhase((currentPhase) => (currentPhase === searchingPhase ? resultPhase : currentPhase));
+  }
+
+  return { phase, setPhase, lookUpAddress };
+}

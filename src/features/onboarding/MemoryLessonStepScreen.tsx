@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { GradeTile } from '@/components/GradeTile';
+import { Row } from '@/components/Row';
+import { GRADES, type Grade } from '@/domain/scheduling/card-state';
+import type { ScreenProps } from '@/lib/routes';
+
+import { OnboardingStep } from './OnboardingStep';
+
+const GRADE_LESSONS: Record<Grade, { meaning: string; effect: string }> = {
+  again: { meaning: 'I forgot it', effect: 'Comes back in 10 minutes' },
+  hard: { meaning: 'I had to think hard', effect: 'Comes back soon' },
+  good: { meaning: 'I knew it', effect: 'Tomorrow, then less often' },
+  easy: { meaning: 'I knew it right away', effect: 'In 4 days, then much later' },
+};
+
+export function MemoryLessonStepScreen({ navigation }: ScreenProps<'MemoryLessonStep'>): ReactNode {
+  return (
+    <OnboardingStep
+      stepNumber={2}
+      pose="welcome"
+      prompt="After each card, tell me how it went."
+      actions={<Button label="Continue" onPress={() => navigation.navigate('InterviewDateStep')} />}
+    >
+      {GRADES.map((grade) => (
+        <Card key={grade} padding="small">
+          <Row gap="md" wraps accessible>
+            <View style={styles.tile}>
+              <GradeTile grade={grade} />
+            </View>
+            <View style={styles.lesson}>
+              <AppText variant="rowTitle">{GRADE_LESSONS[grade].meaning}</AppText>
+              <AppText variant="caption">{GRADE_LESSONS[grade].effect}</AppText>
+            </View>
+          </Row>
+        </Card>
+      ))}
+      <AppText isCentered>{'Hard questions return sooner.\nStrong answers wait longer.'}</AppText>
+    </OnboardingStep>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { minWidth: 76 },
+  lesson: { flexGrow: 1, flexBasis: 170 },
+});

@@ -1,0 +1,86 @@
+import { groupBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+
+import { AddGapsActions } from '@/components/AddGapsActions';
+import { AppText } from '@/components/AppText';
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { useInterviewStore } from '@/hooks/app-context';
+import { useTestVersion } from '@/hooks/use-test-version';
+import { formatCount } from '@/lib/format';
+import type { ScreenProps } from '@/lib/routes';
+
+import { useGaps } from './use-gaps';
+
+export function GapsScreen({ navigation }: ScreenProps<'Gaps'>): ReactNode {
+  const gaps = useGaps();
+  const testVersion = useTestVersion();
+  const loadRecord = useInterviewStore((state) => state.loadRecord);
+  const addGapsToStudy = useInterviewStore((state) => state.addGapsToStudy);
+  const [hasFailed, setHasFailed] = useState(false);
+  const header = <ScreenHeader title="Interview gaps" onBack={() => navigation.goBack()} />;
+
+  async function addAllGaps(): Promise<void> {
+    const gapGroups = Object.entries(groupBy(gaps, (gap) => gap.interviewId));
+    const reads = await Promise.allSettled(
+      gapGroups.map(([interviewId]) => loadRecord(interviewId)),
+    );
+    setHasFailed(reads.some((read) => read.status === 'rejected'));
+    for (const [interviewId, interviewGaps] of gapGroups) {
+      addGapsToStudy(
+        interviewId,
+        interviewGaps.map((gap) => gap.question.id),
+      );
+    }
+  }
+
+  if (gaps.length === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          pose="success"
+          title="No gaps right now"
+          message="You know every answer that you missed before."
+        />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      {hasFailed && (
+        <Notice kind="error" message="We could not add every card. Please try again." />
+      )}
+      <AddGapsActions
+        gapStatuses={gaps.map((gap) => gap.gapStatus)}
+        testVersion={testVersion}
+        onAdd={() => void addAllGaps()}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <AppText>
+        A question leaves this list when you answer it right in an interview, or remember it in
+        Study on a later day.
+      </AppText>
+      <RowGroup>
+        {gaps.map(({ question, missCount, gapStatus }) => (
+          <ListRow
+            key={question.id}
+            title={question.text}
+            caption={`Missed ${formatCount(missCount, 'time')}${gapStatus === 'added' ? ' · Added to Study' : ''}`}
+            onPress={() =>
+              navigation.navigate('QuestionDetail', { questionId: question.id, testVersion })
+            }
+          />
+        ))}
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Control } from '@/components/Control';
+import { Row } from '@/components/Row';
+import { PASS_RATIO, type Interview } from '@/domain/interview/interview';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { tones } from '@/theme/colors';
+import { spacing } from '@/theme/layout';
+
+import { AXIS_WIDTH, CHART_HEIGHT } from './chart-layout';
+import { ChartGrid } from './ChartGrid';
+import { ScoreLine } from './ScoreLine';
+
+interface ScoreChartProps {
+  /** Finished rounds of one kind, oldest first. */
+  interviews: Interview[];
+  width: number;
+}
+
+/** Each point is a button whose label states its date and score, which is the chart's text alternative. */
+export function ScoreChart({ interviews, width }: ScoreChartProps): ReactNode {
+  const navigation = useAppNavigation();
+  const hasPassLine = interviews[0]?.kind === 'full';
+  const dateLabels = interviews.map((interview) => format(interview.startedAt, 'MMM d'));
+
+  return (
+    <>
+      <View style={styles.chart}>
+        <ChartGrid width={width} hasPassLine={hasPassLine} />
+        <ScoreLine interviews={interviews} plotWidth={width - AXIS_WIDTH} />
+        {interviews.map(({ id, correctCount, askedCount }, index) => (
+          <Control
+            key={id}
+            label={`Score on ${dateLabels[index]}: ${Math.round((100 * correctCount) / askedCount)}%`}
+            onPress={() => navigation.navigate('Results', { interviewId: id })}
+            style={styles.column}
+          >
+            <AppText variant="pill" maxFontSizeMultiplier={1}>
+              {dateLabels[index]}
+            </AppText>
+          </Control>
+        ))}
+      </View>
+      <Row justify="space-between" wraps>
+        <AppText variant="caption">Tap a point for details.</AppText>
+        {hasPassLine && (
+          <AppText variant="pill" color={tones.success.text}>
+            - - - Pass {PASS_RATIO * 100}%
+          </AppText>
+        )}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: {
+    flexDirection: 'row',
+    height: CHART_HEIGHT,
+    paddingLeft: AXIS_WIDTH,
+    marginBottom: spacing.sm,
+  },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+});

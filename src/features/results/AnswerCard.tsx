@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
+import { Pill } from '@/components/Pill';
+import { Row } from '@/components/Row';
+import { UnknownAnswer } from '@/components/UnknownAnswer';
+import type { InterviewAnswer } from '@/domain/interview/interview-answer';
+import type { ResolvedQuestion } from '@/domain/questions/resolved-question';
+import { tones } from '@/theme/colors';
+
+import { AcceptedAnswers } from './AcceptedAnswers';
+import { CoachingNote } from './CoachingNote';
+import { Transcript } from './Transcript';
+
+/** At the default text size. With less room the verdict moves to its own line. */
+const MIN_QUESTION_WIDTH = 150;
+
+const MISSING_BADGE = { label: 'Missing', tone: tones.error, icon: 'close-circle' } as const;
+const VERDICT_BADGES = {
+  correct: { label: 'Correct', tone: tones.success, icon: 'checkmark-circle' },
+  partial: { label: 'Partial', tone: tones.warning, icon: 'remove-circle' },
+  missing: MISSING_BADGE,
+  skipped: MISSING_BADGE,
+} as const;
+
+interface AnswerCardProps {
+  answer: InterviewAnswer;
+  question: ResolvedQuestion;
+  showsCoaching: boolean;
+}
+
+export function AnswerCard({ answer, question, showsCoaching }: AnswerCardProps): ReactNode {
+  const flexBasis = MIN_QUESTION_WIDTH * useWindowDimensions().fontScale;
+
+  return (
+    <Card>
+      <Row align="flex-start" wraps>
+        <AppText variant="strong" style={[styles.question, { flexBasis }]}>
+          {question.text}
+        </AppText>
+        <Pill {...VERDICT_BADGES[answer.verdict]} />
+      </Row>
+      <Transcript answer={answer} />
+      <Divider />
+      {question.answerStatus === 'known' ? (
+        <AcceptedAnswers answer={answer} question={question} />
+      ) : (
+        <UnknownAnswer question={question} />
+      )}
+      {showsCoaching && <CoachingNote answer={answer} question={question} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  question: { flexGrow: 1 },
+});

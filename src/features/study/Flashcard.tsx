@@ -1,0 +1,85 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { GradePill } from '@/components/GradePill';
+import { Row } from '@/components/Row';
+import { hasKnownAnswer, type DeckEntry } from '@/domain/scheduling/deck';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { spacing } from '@/theme/layout';
+
+import { AnswerFace, QuestionFace, UnknownAnswerFace } from './CardFaces';
+
+const HALF_FLIP_DURATION_MS = 130;
+
+interface FlashcardProps {
+  entry: DeckEntry;
+  isRevealed: boolean;
+}
+
+/** Android cannot hide a back face reliably, so there is one face, replaced when the card is edge-on. */
+export function Flashcard({ entry, isRevealed }: FlashcardProps): ReactNode {
+  const { question } = entry;
+  const [showsAnswer, setShowsAnswer] = useState(isRevealed);
+  const duration = useReducedMotion() ? 0 : HALF_FLIP_DURATION_MS;
+  const angle = useSharedValue(0);
+  const flipStyle = useAnimatedStyle(() => ({
+    transform: [{ perspective: 1400 }, { rotateY: `${angle.get()}deg` }],
+  }));
+
+  useEffect(() => {
+    if (isRevealed === showsAnswer) {
+      return undefined;
+    }
+    angle.set(
+      withSequence(
+        withTiming(90, { duration }),
+        withTiming(-90, { duration: 0 }),
+        withTiming(0, { duration }),
+      ),
+    );
+    const timer = setTimeout(() => setShowsAnswer(isRevealed), duration);
+    return () => clearTimeout(timer);
+  }, [isRevealed, showsAnswer, angle, duration]);
+
+  useAnnouncement(isRevealed ? `Answer: ${question.answers.join('. ')}` : question.text);
+
+  const KnownAnswerFace = showsAnswer ? AnswerFace : QuestionFace;
+  const Face = hasKnownAnswer(entry) ? KnownAnswerFace : UnknownAnswerFace;
+
+  return (
+    // iOS hides the far half of a rotated view behind its siblings, unless it has a parent of its own.
+    <View collapsable={false} style={styles.filling}>
+      <Animated.View style={[styles.filling, flipStyle]}>
+        <Card padding="none" isLarge fillsHeight>
+          <ScrollView
+            key={String(showsAnswer)}
+            persistentScrollbar
+            contentContainerStyle={styles.content}
+          >
+            <Row justify="space-between">
+              <AppText variant="overline">
+                {question.number} · {question.topic}
+              </AppText>
+              <GradePill entry={entry} />
+            </Row>
+            <Face question={question} />
+          </ScrollView>
+        </Card>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filling: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg + 2 },
+});
