@@ -11,6 +11,7 @@ export function createMemoryStorage(initialValues: Record<string, string> = {}) 
     isRecordingSnapshots: false,
     readError: null as Error | null,
     writeError: null as Error | null,
+    readJson: (key: string) => JSON.parse(values.get(key) ?? 'null'),
     async getItem(key: string) {
       if (storage.readError) throw storage.readError;
       return values.get(key) ?? null;

@@ -1,0 +1,25 @@
+import { registerDevMenuItems } from 'expo-dev-client';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+/** Opens the panel from the phone's dev menu, or with F2 in the browser preview. */
+export function usePanelShortcut(setIsOpen: (isOpen: boolean) => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'web') {
+      void registerDevMenuItems([
+        { name: 'Dev panel', callback: () => setIsOpen(true), shouldCollapse: true },
+      ]);
+      return undefined;
+    }
+
+    function handleKeyDown(event: KeyboardEvent): void {
+      if (event.key === 'F2') {
+        setIsOpen(true);
+      }
+    }
+
+    // A focused text input stops the event from bubbling.
+    document.addEventListener('keydown', handleKeyDown, { capture: true });
+    return () => document.removeEventListener('keydown', handleKeyDown, { capture: true });
+  }, [setIsOpen]);
+}
