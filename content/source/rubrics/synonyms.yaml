@@ -111,7 +111,7 @@ revolution:
   revolution, revolutionary, revolution/revolutionary war, war independence, war for independence,
   war for american independence, war american independence, independence war
 civilWar: civil war, war civil, war between states, civil
-warOf1812: 1812, war 1812, 1812 war, war in 1812
+warOf1812: 1812, war 1812, 1812 war, war in 1812, war 18 and 12
 mexicanWar: mexican, mexico, mexican american war, mexican war
 spanishWar: spanish, spain, spanish american war, spanish war
 worldWarOne: world war 1/first, first world war, first war, war 1, great war, world war number 1, 1 world war

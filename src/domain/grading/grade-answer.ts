@@ -83,7 +83,7 @@ export function gradeAnswer(question: GradableQuestion, transcript: string): Gra
     return { ...countAnswers(question, []), reason, matchedSpans: [], contradiction };
   }
 
-  const matchedSpans = getMatchedSpans(evidence.answers, tokens);
+  const matchedSpans = getMatchedSpans(selectDistinctMatches(evidence.answers), tokens);
   if (fullAnswers.length === 0) {
     return {
       verdict: 'partial',

@@ -75,7 +75,7 @@
     On the Hudson (River): hudson
   wrongAnswers:
     france, paris: France gave the statue to the United States.
-    ellis island: Ellis Island is next to the statue's own island.
+    ellis island: Ellis Island is next to the statue’s own island.
     $largeCity, $state, dc, alcatraz:
 
 - questions: [2008-096, 2025-121]
@@ -86,7 +86,7 @@
       - original, first, founding, beginning, start, begin, early, initial, originally + states
     represent the original: colony
   wrongAnswers:
-    president, amendment, war, battle, founding fathers, founders, tribes, years, rights, cities:
+    president, amendment, war, battle, founding fathers, founders, tribes, years, cities:
   disqualifiers:
     10/11/12/14/15/16/30/50 colony, 10/11/12/14/15/16/30/50 original/first: There were 13 original colonies.
     french/spanish colony:
@@ -109,7 +109,7 @@
       - star banner
   wrongAnswers:
     america beautiful, god bless, this land is your land, tis thee, yankee doodle: That is a patriotic song, but not the anthem.
-    stars and stripes: '"The Stars and Stripes" is a name for the flag.'
+    stars and stripes: “The Stars and Stripes” is a name for the flag.
     pledge allegiance, spangled flag/eagle/sky:
 
 - questions: [2025-124]
@@ -121,7 +121,7 @@
       - $all, we, states, people, together, different > become, are, make, form, as, into, united, join > one, single
       - unity from/in diversity/many
   wrongAnswers:
-    god, trust, one nation under god: '"In God We Trust" is the motto today.'
+    god, trust, one nation under god: “In God We Trust” is the motto today.
     all for one, one for all, liberty, freedom, justice, number one:
   disqualifiers:
     out/from one many, one become many, one into many: It is the other way around.
@@ -163,8 +163,8 @@
     Thanksgiving: thanksgiving
     Christmas: christmas, xmas, x mas, december 25
   wrongAnswers:
-    easter, halloween, valentine, mother, father, patrick, black friday, flag/election/earth day: That is not a national holiday.
-    chinese/lunar new year, hanukkah, ramadan, diwali, cinco, super bowl, good friday: That is not a national holiday.
+    easter, halloween, valentine, mother, father, patrick, black friday, flag/election/earth day: You named a day that is not a national holiday.
+    chinese/lunar new year, hanukkah, ramadan, diwali, cinco, super bowl, good friday: You named a day that is not a national holiday.
 
 - questions: [2025-127]
   answers:

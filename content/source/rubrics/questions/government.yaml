@@ -24,7 +24,7 @@
         the executive branch: executive, $president, presidential, white house
         the judicial branch: $judiciary
   wrongAnswers:
-    $military, police, media, church: That is not a branch of government.
+    $military, police, media, church: You named something that is not a branch of government.
     state, local, democrat, republican:
 
 - questions: [2008-015]
@@ -59,9 +59,9 @@
         the Senate: $senate
         the House: $house
   wrongAnswers:
-    white house, $president, cabinet, executive: That is the executive branch.
+    white house, $president, cabinet, executive: The President and the White House are not part of Congress.
     $judiciary: The courts are the judicial branch.
-    democrat, republican: Those are political parties.
+    democrat, republican: Democrats and Republicans are political parties.
     house lords/commons, parliament, governor:
 
 - questions: [2025-020]
@@ -101,8 +101,8 @@
   answers:
     six: 6
   wrongAnswers:
-    4: Four years is the President's term.
-    2: Two years is a representative's term.
+    4: Four years is the President’s term.
+    2: Two years is a representative’s term.
     life: Supreme Court justices serve for life.
     $number, 6 months/weeks/days/terms:
 
@@ -117,8 +117,8 @@
   answers:
     two: 2, couple years, every other year
   wrongAnswers:
-    4: Four years is the President's term.
-    6: Six years is a senator's term.
+    4: Four years is the President’s term.
+    6: Six years is a senator’s term.
     life: Supreme Court justices serve for life.
     $number, 2 months/weeks/days/terms:
 
@@ -160,7 +160,7 @@
     Great Compromise: compromise
   wrongAnswers:
     missouri/fifths compromise: That compromise was about slavery.
-    because population, based on population, more people: Population decides the number of representatives.
+    because population, because state population, based on population, more people: Population decides the number of representatives.
     democrat, republican, each party, woman:
     backup, absent:
 
@@ -231,8 +231,8 @@
     - 2 terms/times
     - 8 + total, maximum, max, up to, twice, again
   wrongAnswers:
-    6: Six years is a senator's term.
-    2: Two years is a representative's term.
+    6: Six years is a senator’s term.
+    2: Two years is a representative’s term.
     8: Eight years is two terms.
     $number, 4 months/weeks/days/terms, life:
 
@@ -370,7 +370,7 @@
     National Intelligence: national intelligence, dni
     Trade Representative: trade representative/rep
   wrongAnswers:
-    $speaker, senator, congress, congressman, representative, majority leader: That is part of Congress, not the Cabinet.
+    $speaker, senator, congress, congressman, representative, majority leader: Members of Congress are not in the Cabinet.
     chief justice, judge, supreme court: Judges are not in the Cabinet.
     governor, state governor/senator, mayor, first lady, press secretary, postmaster, surgeon general:
 
@@ -400,7 +400,9 @@
 
 - questions: [2008-037, 2025-051]
   answers:
-    reviews laws: review, check, examine, look at/over, study, evaluate, analyze, revise, go over + $law
+    reviews laws:
+      - review, check, examine, look at/over, study, evaluate, analyze, revise, go over + $law
+      - judge $law
     explains laws:
       - explain, interpret, interpretation, clarify, explanation + $law, constitution, them
       - what > $law, constitution > mean, say
@@ -450,8 +452,8 @@
     Lifetime: lifetime, life time
     retirement: retire, resign, step down, quit
   wrongAnswers:
-    4 years: Four years is the President's term.
-    6 years: Six years is a senator's term.
+    4 years: Four years is the President’s term.
+    6 years: Six years is a senator’s term.
     $number:
   disqualifiers:
     until > president, election:

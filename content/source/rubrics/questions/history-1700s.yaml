@@ -87,6 +87,7 @@
   wrongAnswerSets: [presidents]
   wrongAnswers:
     $commonFirstName jefferson:
+  neutral: help, with > adams, franklin
 
 - questions: [2008-063, 2025-079]
   answers:
@@ -134,8 +135,8 @@
       - south > carolina
     Georgia: georgia
   wrongAnswers:
-    $state: That state joined the country later.
-    $largeCity: That is a city, not a state.
+    $state: You named a state that joined the country later.
+    $largeCity: A city is not a state.
 
 - questions: [2008-065]
   answers:
@@ -223,10 +224,10 @@
     Constitutional Convention: president, lead, leader, head, chair, charge + convention
   wrongAnswers:
     write + $declaration: Thomas Jefferson wrote the Declaration of Independence.
-    father constitution: James Madison is the "Father of the Constitution."
+    father constitution: James Madison is the “Father of the Constitution.”
     postmaster general, attorney general, vice president, first secretary:
   disqualifiers:
-    civil war, world war, 1812, free slaves: That was after Washington's time.
+    civil war, world war, 1812, free slaves: That was after Washington’s time.
     second/3/4/16 president: Washington was the first President.
     general/lead/commander british/confederate/union:
 
@@ -265,7 +266,7 @@
     Wrote the Bill of Rights: $billOfRights
     Founding Father: founding father
   wrongAnswers:
-    father country/nation: George Washington is the "Father of Our Country."
+    father country/nation: George Washington is the “Father of Our Country.”
     $declaration: Thomas Jefferson wrote the Declaration of Independence.
     treasury, anti federalist, anti federalist papers, civil war, world war:
   disqualifiers:

@@ -54,7 +54,7 @@
       - poor, poverty, hungry + time, years, period, $all, many, country
       - bank, business > fail, close, collapse
   wrongAnswers:
-    sad, sadness, mental, illness, sickness, disease, feeling: Here "depression" means a very bad time for the economy.
+    sad, sadness, mental, illness, sickness, disease, feeling: Here “depression” means a very bad time for the economy.
     war, storm:
   disqualifiers:
     shortest, short/small recession, boom, growth, prosperity, economy was good/strong/great: It was the longest recession in modern history.
@@ -82,7 +82,7 @@
         Germany: germany, german, nazi
         Italy: italy, italian
   wrongAnswers:
-    russia, soviet, china, england, britain, british, france, canada: That country was on the same side as the United States.
+    russia, soviet, china, england, britain, british, france, canada: You named a country that was on the same side as the United States.
     korea, vietnam, spain, mexico, iraq, iran, india:
 
 - questions: [2025-106]
@@ -138,14 +138,15 @@
     Communism: $communism
     Nuclear war: nuclear, atomic, nukes, atom/hydrogen bomb, missile, arms race
   wrongAnswers:
-    weather, winter, snow, ice, climate, freezing: It was called "cold" because the two sides never fought each other directly.
+    weather, winter, snow, ice, climate, freezing: It was called “cold” because the two sides never fought each other directly.
     capitalism: Capitalism is the system of the United States.
     terrorism, terrorist, slavery, fascism, nazi, immigration, racism:
 
 - questions: [2025-110, 2025-111]
   answers:
     spread of communism:
-      - $stop, $not, keep, afraid, fear, worry, protect, defend, save, push back, hold back, control + $communism
+      - $stop, $not, keep, afraid, fear, worry, push back, hold back, control + $communism
+      - protect, defend, save, free > from, against > $communism
       - because $communism
       - $stop, $not > to spread $communism
       - containment, domino
@@ -174,7 +175,7 @@
   neutral: civil rights movement
   wrongAnswers:
     slavery, free slaves: Slavery ended about 100 years earlier, after the Civil War.
-    woman: That was the women's rights movement.
+    woman: That was the women’s rights movement.
   disqualifiers:
     support/keep/start/promote/for/protect/increase/create $racism: The movement fought against discrimination.
     support/keep/start/promote/for/protect/increase/create racial discrimination/segregation: The movement fought against discrimination.
@@ -195,7 +196,7 @@
       - judge, content + character
       - have dream, dream speech, march on washington, bus boycott
   wrongAnswers:
-    free slaves, end slavery, civil war: That was in Abraham Lincoln's time, about 100 years earlier.
+    free slaves, end slavery, civil war: That was in Abraham Lincoln’s time, about 100 years earlier.
     woman/gun/animal/states rights, reformation, protestant:
   disqualifiers:
     only + $oneGroup: He worked for equality for all Americans.

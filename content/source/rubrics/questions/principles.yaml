@@ -50,7 +50,7 @@
   answers:
     We the People: we/wee people, we are people
   wrongAnswers:
-    in god we trust: '"In God We Trust" is the national motto.'
+    in god we trust: “In God We Trust” is the national motto.
     life liberty, we hold, all men: Those words are in the Declaration of Independence.
     we citizens/americans/states/nation/government, for/by people:
 
@@ -211,7 +211,7 @@
     pursuit of happiness: happiness, happy, pursuit/pursue happiness
   wrongAnswerSets: [unrelatedNames]
   wrongAnswers:
-    freedom/free speech/religion/press/assembly/expression, speech, religion, press: That right is in the First Amendment.
+    freedom/free speech/religion/press/assembly/expression, speech, religion, press: Speech, religion and the press are in the First Amendment.
     $bearArms, vote, property, education, trial, justice, work, money, wealth:
 
 - questions: [2025-010]

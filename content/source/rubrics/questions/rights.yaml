@@ -3,9 +3,9 @@
     Democratic and Republican:
       parts:
         Democratic: democratic, dems, democrata
-        Republican: republican, gop, republicano
+        Republican: republican, gop, republicano, republic party
   wrongAnswers:
-    libertarian, green, independent, socialist, communist, labor, federalist, whig: That is not one of the two major parties.
+    libertarian, green, independent, socialist, communist, labor, federalist, whig: You named a party that is not a major party today.
     senate, house: The Senate and the House are the two parts of Congress.
 
 - questions: [2008-048, 2025-063]
@@ -39,7 +39,7 @@
     jury: jury, juror
     vote: vote, election, ballot, choose president/leaders
   wrongAnswers:
-    tax, obey/follow law, selective service: Everyone who lives here must do that, not only citizens.
+    tax, obey/follow law, selective service: That duty is not only for citizens.
     $military, school, work:
 
 - questions: [2008-050]
@@ -75,7 +75,7 @@
   unlistedAnswers:
     Freedom of the press: press
   wrongAnswers:
-    vote, $runForOffice, jury, passport: That is only for citizens.
+    vote, $runForOffice, jury, passport: Only citizens can vote, run for office, serve on a jury or have a U.S. passport.
     drive, job, health care, healthcare, housing, tax, free money/food/house:
 
 - questions: [2008-052, 2025-066]
@@ -108,7 +108,7 @@
       - loyal, loyalty, faithful, true, allegiance > america, us, flag, new/to country/nation
       - be loyal/faithful
   wrongAnswers:
-    vote, tax, english, job, jury, religion, language, family, never leave/travel: That is not in the Oath of Allegiance.
+    vote, tax, english, job, jury, religion, language, family, never leave/travel: You named a promise that is not in the Oath of Allegiance.
     be loyal to president/party/king/$foreignCountry, loyalty to president/party/king, obey/serve/defend president: The Oath is to the country, not to a leader.
     keep/stay/remain/be loyal/loyalty to other/old/home/former/another/birth/native/both/family/boss:
     give up loyalty/allegiance to america/us, renounce loyalty/allegiance to america/us:
@@ -162,7 +162,7 @@
   unlistedAnswers:
     Serve on a jury: jury
   wrongAnswers:
-    tax, obey/follow law: That is a duty. This question asks how people choose to take part.
+    tax, obey/follow law: Paying taxes and obeying the law are duties, not ways to take part.
     read/buy newspaper, watch tv/television/news, shopping, birthday party, go to party, gym, drive:
 
 - questions: [2025-070]

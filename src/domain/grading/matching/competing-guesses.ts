@@ -30,13 +30,16 @@ function followsDirectly(wrong: Match, answer: Match, context: GuessContext): bo
   );
 }
 
-/** True in "or maybe four years" and "four or". */
-function isAlternative(wrong: Match, tokens: Token[]): boolean {
-  const opener = tokens.find((token) => token.clauseIndex === tokens[wrong.first]?.clauseIndex);
-  const isOwnStatement = wrong.tokens.some(({ role }) => role === 'content');
-  return (
-    [tokens[wrong.first - 1], tokens[wrong.last + 1]].some((token) => token?.text === 'or') ||
-    (isOwnStatement && opener?.text === 'or')
+function isBesideOr(wrong: Match, tokens: Token[]): boolean {
+  return [tokens[wrong.first - 1], tokens[wrong.last + 1]].some((token) => token?.text === 'or');
+}
+
+/** True in "or maybe it is four" and "four years or". */
+function isInAlternativeClause(wrong: Match, tokens: Token[]): boolean {
+  const ownIndex = tokens[wrong.first]?.clauseIndex ?? 0;
+  return tokens.some(
+    ({ text, clauseIndex, isEcho }) =>
+      text === 'or' && !isEcho && [ownIndex, ownIndex + 1].includes(clauseIndex),
   );
 }
 
@@ -63,12 +66,15 @@ function outranksAnswer(wrong: Match, answer: Match, context: GuessContext): boo
  * mention it ("the President, after Congress passes the bill").
  */
 export function isCompetingGuess(wrong: Match, context: GuessContext): boolean {
-  if (context.answers.length === 0 || isAlternative(wrong, context.tokens)) {
+  if (context.answers.length === 0 || isBesideOr(wrong, context.tokens)) {
     return true;
   }
   const repeatsQuestion = wrong.tokens.every(({ role }) => role !== 'content');
   if (repeatsQuestion || isAside(wrong, context.tokens)) {
     return false;
   }
-  return context.answers.some((answer) => outranksAnswer(wrong, answer, context));
+  return (
+    isInAlternativeClause(wrong, context.tokens) ||
+    context.answers.some((answer) => outranksAnswer(wrong, answer, context))
+  );
 }

@@ -1,4 +1,4 @@
-import { memoize, minBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 
 import { createMatch, measureGap, type Match, type TokenRange } from './match';
 import type { Token } from './tokenize-transcript';
@@ -11,33 +11,34 @@ const MAX_ORDERED_GAP = 5;
 
 interface Phrase extends TokenRange {
   terms: string;
+  clauseIndex: number;
 }
 
 type Matcher = <Meaning>(rules: Rule<Meaning>[]) => Match<Meaning>[];
 
 function listPhrases(tokens: Token[]): Phrase[] {
   const phrases: Phrase[] = [];
-  for (const { index: first, isNumber, text } of tokens) {
+  for (const { index: first, isNumber, text, clauseIndex } of tokens) {
     let terms = '';
     for (const { index: last, term } of tokens.slice(first, first + MAX_PHRASE_LENGTH)) {
       terms = terms === '' ? term : `${terms} ${term}`;
-      phrases.push({ first, last, terms });
+      phrases.push({ first, last, terms, clauseIndex });
     }
     if (isNumber && text !== 'one' && text !== 'first') {
-      phrases.push({ first, last: first, terms: ANY_NUMBER });
+      phrases.push({ first, last: first, terms: ANY_NUMBER, clauseIndex });
     }
   }
   return phrases;
 }
 
 function selectNearest(
-  candidates: TokenRange[],
-  selected: TokenRange[],
+  candidates: Phrase[],
+  selected: Phrase[],
   { followsPrevious }: Concept,
-): TokenRange | undefined {
+): Phrase | undefined {
   const anchors = followsPrevious ? selected.slice(-1) : selected;
   const maxGap = followsPrevious ? MAX_ORDERED_GAP : MAX_UNORDERED_GAP;
-  const measureDistance = (candidate: TokenRange): number =>
+  const measureDistance = (candidate: Phrase): number =>
     Math.min(...anchors.map((anchor) => measureGap(anchor, candidate)));
   const allowedCandidates = candidates.filter(
     (candidate) =>
@@ -45,22 +46,26 @@ function selectNearest(
       (!followsPrevious || anchors.every((anchor) => anchor.last < candidate.first)) &&
       measureDistance(candidate) <= maxGap,
   );
-  return minBy(allowedCandidates, measureDistance);
+  // The same clause first, then the shortest distance, then the later phrase.
+  return sortBy(allowedCandidates, [
+    ({ clauseIndex }) => (anchors.some((anchor) => anchor.clauseIndex === clauseIndex) ? 0 : 1),
+    measureDistance,
+    ({ last }) => -last,
+  ])[0];
 }
 
 /** Returns a function that finds every occurrence of its rules in `tokens`. */
 export function createMatcher(tokens: Token[]): Matcher {
-  // Longest first, so that a tie in distance selects the longer phrase.
-  const phrases = listPhrases(tokens).sort((one, other) => other.terms.length - one.terms.length);
+  const phrases = listPhrases(tokens);
   const findPhrases = memoize((phraseSet: Set<string>) =>
     phrases.filter(({ terms }) => phraseSet.has(terms)),
   );
 
-  function findConcept(concept: Concept): TokenRange[] {
+  function findConcept(concept: Concept): Phrase[] {
     return concept.phraseSets.flatMap((phraseSet) => findPhrases(phraseSet));
   }
 
-  function findSelections([firstConcept, ...otherConcepts]: Concept[]): TokenRange[][] {
+  function findSelections([firstConcept, ...otherConcepts]: Concept[]): Phrase[][] {
     let selections = firstConcept ? findConcept(firstConcept).map((phrase) => [phrase]) : [];
     for (const concept of otherConcepts) {
       selections = selections.flatMap((selected) => {

@@ -48,7 +48,7 @@ export function isCoveredBy(match: Match, others: Match[]): boolean {
   return match.tokens.every((token) => isTokenMatched(token, others));
 }
 
-/** True when a phrase of `match` is only a piece of a longer phrase: "President" in "Vice President". */
+/** True when a phrase of `match` is inside a longer one: "President" in "Vice President". */
 export function isInsideLongerPhrase(match: Match, others: Match[]): boolean {
   return others.some((other) =>
     other.phrases.some((outer) =>

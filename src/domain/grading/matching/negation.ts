@@ -3,7 +3,7 @@ import type { Token } from './tokenize-transcript';
 import { AUXILIARY_VERBS } from '../text/word-classes';
 
 /** A negator reaches over this many unrelated content words: "did not want freedom". */
-const MAX_SKIPPED_CONTENT_COUNT = 1;
+const MAX_UNRELATED_WORD_COUNT = 1;
 const CONDITION_WORDS = ['if', 'when'];
 
 export interface NegationContext {
@@ -43,18 +43,17 @@ function negatesForward(negator: Token, match: Match, context: NegationContext):
   if (!target) {
     return false;
   }
-  const countSkippedContent = (): number =>
-    tokens
-      .slice(negator.index + 1, target.index)
-      .filter((token) => token.role === 'content' && !isTokenMatched(token, matches)).length;
+  const unrelatedCount = tokens
+    .slice(negator.index + 1, target.index)
+    .filter(({ role, isInLexicon }) => role === 'content' && !isInLexicon).length;
   const clauseDistance = target.clauseIndex - negator.clauseIndex;
   if (clauseDistance === 1 && tokens[target.index - 1]?.text === 'or') {
-    return countSkippedContent() === 0 && !isTokenMatched(negator, matches);
+    return unrelatedCount === 0 && !isTokenMatched(negator, matches);
   }
   return (
     clauseDistance === 0 &&
     !isUsedBefore(negator, target, context) &&
-    countSkippedContent() <= MAX_SKIPPED_CONTENT_COUNT
+    unrelatedCount <= MAX_UNRELATED_WORD_COUNT
   );
 }
 
@@ -71,11 +70,22 @@ function negatesSubject(negator: Token, match: Match, context: NegationContext):
     .every((token) => token.role !== 'content' && !isTokenMatched(token, matches));
 }
 
+/** "Not to stop communism" has the words of "not communism", but denies a right answer. */
+function isDoubleNegative(negator: Token, match: Match, context: NegationContext): boolean {
+  return context.answers.some(
+    (other) =>
+      other.first > negator.index &&
+      other.tokens.length >= match.tokens.length &&
+      match.tokens.every((token) => token === negator || other.tokens.includes(token)) &&
+      negatesForward(negator, other, context),
+  );
+}
+
 /** A negator that is part of `match` ("No one is above the law") does not negate it. */
 export function isNegated(match: Match, context: NegationContext): boolean {
-  return context.negators.some(
-    (negator) =>
-      !match.tokens.includes(negator) &&
-      (negatesForward(negator, match, context) || negatesSubject(negator, match, context)),
+  return context.negators.some((negator) =>
+    match.tokens.includes(negator)
+      ? isDoubleNegative(negator, match, context)
+      : negatesForward(negator, match, context) || negatesSubject(negator, match, context),
   );
 }

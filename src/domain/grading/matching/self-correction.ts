@@ -5,6 +5,10 @@ import { AUXILIARY_VERBS, createWordSet } from '../text/word-classes';
 
 /** After "I mean", more unmatched content words than this explain the answer, not replace it. */
 const MAX_REPLACEMENT_LENGTH = 3;
+/** "Sorry, it is …" replaces an answer; "sorry, I am nervous" does not. */
+const REPLACEMENT_OPENERS = createWordSet(
+  `it is was to so because maybe he she they ${REPHRASE_MARKER}`,
+);
 /** Fixed phrases, and the verbs in a learner's "no want". */
 const NEGATED_BY_NO = createWordSet('matter more longer other need want like');
 
@@ -28,7 +32,8 @@ function isCorrectiveNo(token: Token, tokens: Token[], matches: Match[]): boolea
   if (next.clauseIndex !== token.clauseIndex || previous?.role === 'marker') {
     return true;
   }
-  const followsStatement = previous?.role === 'content' || previous?.role === 'question';
+  const followsStatement =
+    previous !== undefined && (previous.role !== 'function' || previous.text === 'one');
   const startsNegation = AUXILIARY_VERBS.has(next.text) || NEGATED_BY_NO.has(next.text);
   return followsStatement && !startsNegation && !isTokenMatched(token, matches);
 }
@@ -44,11 +49,14 @@ function isCorrection(
     const isWithdrawn = marker.text === CORRECTION_MARKER || laterTexts.includes(GIVE_UP_MARKER);
     return isWithdrawn && marker.text !== REPHRASE_MARKER && !laterTexts.includes('yes');
   }
-  return (
+  if (
     marker.text !== REPHRASE_MARKER ||
-    replacement.length <= MAX_REPLACEMENT_LENGTH ||
     replacement.some((token) => isTokenMatched(token, matches))
-  );
+  ) {
+    return true;
+  }
+  const firstText = laterTexts.find((text) => !REPLACEMENT_OPENERS.has(text));
+  return firstText === replacement[0]?.text && replacement.length <= MAX_REPLACEMENT_LENGTH;
 }
 
 export function findCorrections(tokens: Token[], matches: Match[]): Correction[] {

@@ -9,6 +9,7 @@ import { MAX_TRANSCRIPT_LENGTH } from '../transcript-limit';
 
 /** This many consecutive words of the question are an echo; fewer can be part of an answer. */
 const MIN_ECHO_LENGTH = 3;
+const COPULAS = ['it', 'is', 'was'];
 const MARKERS = [CORRECTION_MARKER, REPHRASE_MARKER, GIVE_UP_MARKER];
 
 export interface Token extends Word {
@@ -18,6 +19,8 @@ export interface Token extends Word {
   /** `question` is a content word that the question has too; `content` is any other. */
   role: 'content' | 'question' | 'function' | 'negator' | 'marker';
   isEcho: boolean;
+  /** True when the question, an answer or the rubric has this word. */
+  isInLexicon: boolean;
 }
 
 function getRole(text: string, isInQuestion: boolean): Token['role'] {
@@ -37,8 +40,11 @@ function getRole(text: string, isInQuestion: boolean): Token['role'] {
 function startsClause({ text, followsPunctuation }: Word, previousText: string): boolean {
   const isOpeningWord =
     SUBJECT_PRONOUNS.has(text) || CONJUNCTIONS.has(text) || MARKERS.includes(text);
-  // "Not because of taxes" and "I don't think it is" are negated as a whole.
-  const continuesClause = previousText === 'not' || CONJUNCTIONS.has(previousText);
+  // "Not because of taxes" and "I don't think it's because of taxes" are negated as a whole.
+  const continuesClause =
+    previousText === 'not' ||
+    (text === 'because' && COPULAS.includes(previousText)) ||
+    CONJUNCTIONS.has(previousText);
   return followsPunctuation || (isOpeningWord && !continuesClause);
 }
 
@@ -66,6 +72,14 @@ export function tokenizeTranscript(question: PreparedQuestion, transcript: strin
       clauseIndex += 1;
     }
     const role = getRole(word.text, question.questionTerms.includes(term));
-    return { ...word, index, term, clauseIndex, role, isEcho: echoIndexes.has(index) };
+    return {
+      ...word,
+      index,
+      term,
+      clauseIndex,
+      role,
+      isEcho: echoIndexes.has(index),
+      isInLexicon: question.lexicon.words.has(word.text),
+    };
   });
 }

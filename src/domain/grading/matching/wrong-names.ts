@@ -16,8 +16,8 @@ const TITLES = createWordSet(`
 `);
 
 const NAMES_IN_DICTIONARY = createWordSet(`
-  bill bob chip chuck don drew frank grace grant jack john mark mike nick pat ray rich rob sue
-  black brown gray green smith white young
+  bill bob chip chuck don drew frank grace grant jack john mark mike nick pat ray rich rob sue black
+  brown gray green smith white young
 `);
 
 const WRONG_FIRST_NAME = { explanation: 'The last name is right, but the first name is not.' };
@@ -45,16 +45,13 @@ function findOtherPerson(
   context: NameContext,
 ): WrongMatch[] {
   const { tokens } = context;
-  const [previous, first, next] = [
-    tokens[match.first - 1],
-    tokens[match.first],
-    tokens[match.last + 1],
-  ];
+  const previous = tokens[match.first - 1];
+  const next = tokens[match.last + 1];
   const isOtherName = (token: Token | undefined): boolean =>
     isUnmatchedName(token, context) &&
     !ownNames.some((name) => isFirstNameVariant(token.text, name));
 
-  if (isOtherName(previous) && !first?.followsPunctuation) {
+  if (isOtherName(previous) && !tokens[match.first]?.followsPunctuation) {
     return [createMatch(WRONG_FIRST_NAME, [{ first: match.first - 1, last: match.last }], tokens)];
   }
   if (isOtherName(next) && !next?.followsPunctuation) {

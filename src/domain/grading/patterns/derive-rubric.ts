@@ -11,7 +11,7 @@ import { createWordSet, isFunctionWord } from '../text/word-classes';
 
 const NO_OFFICE_PATTERNS = [
   'none, nobody',
-  'no, not, without > senator, governor, representative, representation, congressman, capital, capitol',
+  'no, not, without > senator, governor, representative, representation, congressman, capital',
   'not have, not get, have no, not exist, there is no, there is not, not state, no state, zero',
 ];
 

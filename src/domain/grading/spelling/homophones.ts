@@ -14,6 +14,7 @@ export const HOMOPHONES = new Map(
     more: 'moore',
     peach: 'speech',
     piece: 'peace',
+    rally: 'raleigh',
     rice: 'rights',
     right: 'write',
     rights: 'write',

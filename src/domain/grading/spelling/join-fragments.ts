@@ -5,7 +5,13 @@ import { CONJUNCTIONS, NEGATORS } from '../text/word-classes';
 
 const MIN_JOINED_LENGTH = 5;
 
-/** Joins the fragments of one word: "thanks giving", "capital list", "Louise Anna". */
+/** Joins "capital list" as "capitalist". */
+function joinAtSharedLetter(words: string[], lexicon: Lexicon): string | undefined {
+  const text = words.join(' ').replace(/(\w) \1/g, '$1');
+  return lexicon.words.has(text) && !words.includes(text) ? text : undefined;
+}
+
+/** Joins the fragments of one word: "thanks giving", "Louise Anna". */
 export function joinFragments(
   fragments: Fragments,
   wordClasses: WordClass[],
@@ -23,15 +29,10 @@ export function joinFragments(
   if (words.some((word) => NEGATORS.has(word) || CONJUNCTIONS.has(word) || word === 'the')) {
     return undefined;
   }
-  if (
-    wordClasses.slice(fragments.start, fragments.end).some((wordClass) => wordClass !== 'known')
-  ) {
-    return findSoundAlike(fragments, 'unknown', lexicon);
-  }
-  const withoutDoubledLetter = words.reduce((joined, word) =>
-    joined.endsWith(word.charAt(0)) ? joined + word.slice(1) : joined + word,
-  );
-  return lexicon.words.has(withoutDoubledLetter) && !words.includes(withoutDoubledLetter)
-    ? withoutDoubledLetter
-    : undefined;
+  const areAllKnown = wordClasses
+    .slice(fragments.start, fragments.end)
+    .every((wordClass) => wordClass === 'known');
+  return areAllKnown
+    ? joinAtSharedLetter(words, lexicon)
+    : findSoundAlike(fragments, 'unknown', lexicon);
 }

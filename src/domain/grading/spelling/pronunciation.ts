@@ -22,7 +22,7 @@ const MIN_SIMILARITIES = {
     sameShort: 0.3,
     closeLong: 0.4,
     closeShort: 0.4,
-    distantLong: 0.5,
+    distantLong: 0.4,
   },
 };
 

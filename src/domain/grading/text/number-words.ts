@@ -11,6 +11,9 @@ export interface Numeral {
 
 const DIGITS_PATTERN = /^([\d,]+)(st|nd|rd|th)?s?$/;
 
+const ROMAN_UNITS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
+const ROMAN_NUMERALS = ['', 'x', 'xx'].flatMap((tens) => ROMAN_UNITS.map((units) => tens + units));
+
 /** Words that a recognizer writes for a spoken number. */
 const NUMBER_HOMOPHONES = new Map(
   Object.entries({
@@ -58,6 +61,12 @@ function isNumberPosition(words: Word[], index: number): boolean {
   return isInJulyDate || WORDS_AFTER_NUMBER.has(nextWord.text);
 }
 
+/** Covers the wars and the amendments. A single letter is a pronoun or an initial. */
+export function readRomanNumeral(text: string): Numeral | null {
+  const value = ROMAN_NUMERALS.indexOf(text);
+  return text.length > 1 && value > 0 ? { value, isOrdinal: false } : null;
+}
+
 /** Reads the word at `index` as digits, a number word, a Roman numeral or a homophone. */
 export function readNumeral(words: Word[], index: number): Numeral | null {
   const text = words[index]?.text ?? '';
@@ -70,13 +79,4 @@ export function readNumeral(words: Word[], index: number): Numeral | null {
     return { value: homophoneValue, isOrdinal: false };
   }
   return getNumeralsByWord().get(text) ?? readRomanNumeral(text);
-}
-
-const ROMAN_UNITS = ['', 'i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix'];
-const ROMAN_NUMERALS = ['', 'x', 'xx'].flatMap((tens) => ROMAN_UNITS.map((units) => tens + units));
-
-/** Covers the wars and the amendments. A single letter is a pronoun or an initial. */
-export function readRomanNumeral(text: string): Numeral | null {
-  const value = ROMAN_NUMERALS.indexOf(text);
-  return text.length > 1 && value > 0 ? { value, isOrdinal: false } : null;
 }

@@ -7,22 +7,21 @@ export const GIVE_UP_MARKER = '[give-up]';
 const FILLERS = `um, umm, ummm, uhm, uh, uhh, uhhh, er, erm, eh, ehh, em, ah, ahh, oh, hm, hmm, hmmm,
   mm, mmm, you know, thank you, thanks officer, excuse me`;
 
-const THINKING_ALOUD = `let me think, let me see, let me remember, let me try, let see, lets see,
-  i think, i guess, i believe, i suppose, i would say, i know this, i know this one, i know it,
+export const THINKING_ALOUD = `let me think, let me see, let me remember, let me try, let see,
+  lets see, i think, i guess, i believe, i suppose, i would say, i know this, i know this one,
   i studied this, im thinking, i am thinking, i need to think, one moment, a moment, one second,
   just a second, one minute, a minute, give me a second, give me a moment, give me a minute,
   give me one second, wait a second, wait a moment, wait a minute, hold on, hang on, good question,
   hard question, a hard one, how do you say, how you say, how to say, what is the word, in english,
-  sorry for my english, sorry my english, sorry i am nervous, sorry im nervous,
-  my english is not good, or something, or so,
-  something like that, more or less, final answer`;
+  sorry for my english, sorry my english, my english is not good, or something, or so,
+  something like that, more or less, final answer, that all i know, that all i remember`;
 
-const HEDGES = `not sure, not so sure, not too sure, not very sure, not really sure, no sure,
+export const HEDGES = `not sure, not so sure, not too sure, not very sure, not really sure, no sure,
   not totally sure, not completely sure, not 100 sure, not 100 percent sure, not certain,
   not positive, if im not wrong, if i am not wrong, if im not mistaken, if i am not mistaken,
   if i remember right, if i remember correctly, if i remember well, i could be wrong,
-  i may be wrong, i might be wrong, maybe im wrong, maybe i am wrong, no doubt, no problem,
-  isnt it, is it not, wasnt it, pretty sure`;
+  i may be wrong, i might be wrong, maybe im wrong, maybe i am wrong, no doubt, no problem, isnt it,
+  is it not, wasnt it, pretty sure`;
 
 /** Each replacement with the comma-separated phrases that it replaces. The longest phrase wins. */
 export const PHRASE_REPLACEMENTS: Record<string, string> = {
@@ -31,7 +30,8 @@ export const PHRASE_REPLACEMENTS: Record<string, string> = {
     no actually, actually no, nope, scratch that, i meant, or rather, my mistake, oops,
     that wrong, thats wrong, that is wrong, that not right, thats not right, that is not right,
     that not it, thats not it, i take that back, i take it back, i change my answer, never mind,
-    change my answer, let me change, let me correct, forget that, on second thought`,
+    change my answer, let me change, let me correct, forget that, on second thought,
+    is not the answer, is not correct, is incorrect`,
   [REPHRASE_MARKER]: 'i mean, sorry, wait, actually',
   [GIVE_UP_MARKER]: `dont know, do not know, no know, not know, dunno, idk, no idea, no clue,
     dont remember, do not remember, no remember, not remember, cant remember, cannot remember,
@@ -60,7 +60,8 @@ export const PHRASE_REPLACEMENTS: Record<string, string> = {
   yes: 'yeah, yep, yea',
   okay: 'ok, alright',
   madam: 'maam',
-  nobody: 'no one, know one, noone, no body',
+  nobody: 'no one, sorry no one, oh no one, actually no one, noone, no body',
+  'nobody is': 'know one is',
   'no 100': 'no one hundred',
   everyone: 'everybody, every body',
   people: 'ppl',

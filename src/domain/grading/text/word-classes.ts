@@ -29,11 +29,11 @@ export const ASIDE_MARKERS = createWordSet(`
 `);
 
 const OTHER_FUNCTION_WORDS = createWordSet(`
-  me him us them that these those there here what who whom whose where why how to in on at by
-  for as about into like some any something thing things one ones kind sort yes okay well now again too still
-  probably perhaps possibly definitely certainly basically exactly obviously course sure think guess
-  believe say said know remember mean answer question name named called sir madam officer hello
-  right correct easy total currently today
+  me him us them that these those there here what who whom whose where why how to in on at by for as
+  about into like some any something thing things one ones kind sort yes okay well now again too
+  still probably perhaps possibly definitely certainly basically exactly obviously course sure think
+  guess believe say said know remember repeat mean answer question name named called sir madam
+  officer hello right correct true allowed able easy total currently today
 `);
 
 const FUNCTION_WORD_SETS = [

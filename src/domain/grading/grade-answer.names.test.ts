@@ -1,0 +1,86 @@
+import type { DynamicAnswer } from '@/domain/questions/resolved-question';
+import { createDynamicQuestion } from '@test/fixtures/grading/questions';
+
+import { gradeAnswer } from './grade-answer';
+
+function createPerson(text: string, firstNames: string[], surname: string): DynamicAnswer {
+  return { kind: 'person', text, firstNames, surnames: [surname] };
+}
+
+describe('gradeAnswer for a person', () => {
+  const question = createDynamicQuestion(
+    'senator',
+    createPerson('Charles E. Schumer', ['Charles', 'Chuck'], 'Schumer'),
+    createPerson('Donald González-Colón', ['Donald'], 'González-Colón'),
+  );
+
+  it.each([
+    'Charles E. Schumer',
+    'Chuck Schumer',
+    'Senator Schumer',
+    'chuck shoe mer',
+    'honestly Shumer',
+    'gonzalez colon',
+    'Gonzales',
+    'Donlad Gonzalez',
+  ])('accepts %s', (transcript) => {
+    expect(gradeAnswer(question, transcript).verdict).toBe('correct');
+  });
+
+  it.each(['Chuck', 'Amy Schumer', 'Ronald Gonzalez', 'Schumer or Smith', 'not Schumer'])(
+    'rejects %s',
+    (transcript) => {
+      expect(gradeAnswer(question, transcript).verdict).toBe('missing');
+    },
+  );
+
+  it("rejects the surname used as another person's first name", () => {
+    const scott = createDynamicQuestion('senator', createPerson('Tim Scott', ['Tim'], 'Scott'));
+
+    expect(gradeAnswer(scott, 'Scott Fitzgerald').verdict).toBe('missing');
+  });
+
+  it('accepts a new holder whom the rubric lists as a wrong answer', () => {
+    const rubio = createDynamicQuestion(
+      'president',
+      createPerson('Marco Rubio', ['Marco'], 'Rubio'),
+    );
+
+    expect(gradeAnswer(rubio, 'Rubio').verdict).toBe('correct');
+  });
+});
+
+describe('gradeAnswer for a capital', () => {
+  const question = createDynamicQuestion('capital', {
+    kind: 'term',
+    text: 'Saint Paul',
+    acceptedForms: ['Saint Paul'],
+  });
+
+  it.each([
+    ['St. Paul, Minnesota', 'correct'],
+    ['Paul', 'missing'],
+    ['Minneapolis or Saint Paul', 'missing'],
+  ])('grades %s as %s', (transcript, verdict) => {
+    expect(gradeAnswer(question, transcript).verdict).toBe(verdict);
+  });
+});
+
+describe('gradeAnswer where the office does not exist', () => {
+  const question = createDynamicQuestion(
+    'representative',
+    createPerson('Jane Doe', ['Jane'], 'Doe'),
+    { kind: 'noOffice', text: 'Guam has no voting representative in Congress' },
+  );
+
+  it.each(["we don't have one", 'none', 'no representative', 'Jane Doe'])(
+    'accepts %s',
+    (transcript) => {
+      expect(gradeAnswer(question, transcript).verdict).toBe('correct');
+    },
+  );
+
+  it.each(["I don't know", 'I have no idea', 'no'])('rejects %s', (transcript) => {
+    expect(gradeAnswer(question, transcript).verdict).toBe('missing');
+  });
+});
