@@ -17,6 +17,11 @@ const REQUEST = {
   transcript: 'to be alive and to look for joy',
 };
 
+function setPlatform(operatingSystem: typeof Platform.OS, version: string | number) {
+  jest.replaceProperty(Platform, 'OS', operatingSystem);
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+}
+
 function setResponseText(text: string) {
   foundationModels.generateText.mockResolvedValue([{ type: 'text', text }]);
 }
@@ -26,15 +31,18 @@ function findExpressedAnswers(request = REQUEST) {
 }
 
 beforeEach(() => {
-  jest.replaceProperty(Platform, 'OS', 'ios');
+  setPlatform('ios', '26.0');
   mockLoadNativeModule.mockReset().mockReturnValue(foundationModels);
   foundationModels.isAvailable.mockReturnValue(true);
   setResponseText('{"answerNumbers": []}');
 });
 
 describe('createSystemLanguageModel', () => {
-  it('returns null on Android without loading the library', () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
+  it.each([
+    ['android', 36],
+    ['ios', '18.6'],
+  ] as const)('returns null on %s %s without loading the library', (operatingSystem, version) => {
+    setPlatform(operatingSystem, version);
 
     expect(createSystemLanguageModel()).toBeNull();
     expect(mockLoadNativeModule).not.toHaveBeenCalled();

@@ -7,6 +7,7 @@ import type { LanguageModel, MeaningRequest } from './language-model';
 
 type FoundationModels = typeof AppleLibrary.AppleFoundationModels;
 
+const MIN_IOS_VERSION = 26;
 const MAX_RESPONSE_TOKEN_COUNT = 100;
 
 const INSTRUCTIONS = [
@@ -28,7 +29,8 @@ const RESPONSE_JSON_SCHEMA = {
 };
 
 function loadFoundationModels(): FoundationModels | null {
-  if (Platform.OS === 'ios') {
+  // Metro removes this block, and with it the library, from the Android bundle.
+  if (Platform.OS === 'ios' && parseInt(Platform.Version, 10) >= MIN_IOS_VERSION) {
     try {
       // eslint-disable-next-line @typescript-eslint/no-require-imports -- The import throws where the native module is absent.
       return (require('@react-native-ai/apple') as typeof AppleLibrary).AppleFoundationModels;
