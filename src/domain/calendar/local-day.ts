@@ -10,11 +10,9 @@ export interface LocalDay {
 }
 
 export function getLocalDay(now: number): LocalDay {
-  return {
-    now,
-    startsAt: startOfDay(now).getTime(),
-    endsAt: startOfDay(addDays(now, 1)).getTime(),
-  };
+  const startsAt = startOfDay(now).getTime();
+  // A day starts at 01:00 where daylight saving skips midnight.
+  return { now, startsAt, endsAt: startOfDay(addDays(startsAt, 1)).getTime() };
 }
 
 export function isWithinDay(timestamp: number | null | undefined, day: LocalDay): boolean {

@@ -31,7 +31,7 @@ function createDeckEntry(question: ResolvedQuestion, card: CardState | null): De
     return { question, card, hasNewAnswer };
   }
   // The reset is stored only with the next grade, so a corrected address or clock loses nothing.
-  const resetCard = { ...card, intervalDays: 0, dueAt: card.lastReviewedAt ?? 0 };
+  const resetCard = { ...card, intervalDays: 0, dueAt: 0 };
   return { question, card: resetCard, hasNewAnswer };
 }
 

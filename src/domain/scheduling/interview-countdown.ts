@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 import { subDays } from 'date-fns/subDays';
 
 import type { CalendarDate } from '@/domain/calendar/calendar-date';
@@ -31,7 +32,7 @@ export function getInterviewCountdown(
   return {
     daysRemaining,
     interviewDayStartsAt: interviewDay.getTime(),
-    finalReviewStartsAt: subDays(interviewDay, FINAL_REVIEW_DAY_COUNT).getTime(),
+    finalReviewStartsAt: startOfDay(subDays(interviewDay, FINAL_REVIEW_DAY_COUNT)).getTime(),
   };
 }
 

@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
-import { clamp } from 'es-toolkit';
+import { clamp, round } from 'es-toolkit';
 
 import { isLearningCard, MAX_EASE, MIN_EASE, type CardState, type Grade } from './card-state';
 
-export const MAX_INTERVAL_DAYS = 3650;
+const MAX_INTERVAL_DAYS = 3650;
 const AGAIN_INTERVAL_DAYS = 10 / minutesInDay;
 const FIRST_GOOD_INTERVAL_DAYS = 1;
 const FIRST_EASY_INTERVAL_DAYS = 4;
@@ -28,6 +28,11 @@ function getNextIntervalDays(card: CardState, grade: Grade): number {
   }
 }
 
+/** Rounding removes floating-point error, so that equal eases compare as equal. */
+function getNextEase(card: CardState, grade: Grade): number {
+  return clamp(round(card.ease + EASE_CHANGES[grade], 2), MIN_EASE, MAX_EASE);
+}
+
 /** Whole days follow the local calendar, where a day can have 23 or 25 hours. */
 function addInterval(now: number, intervalDays: number): number {
   const wholeDays = Math.floor(intervalDays);
@@ -39,7 +44,7 @@ export function scheduleCard(card: CardState, grade: Grade, now: number): CardSt
   const intervalDays = Math.min(getNextIntervalDays(card, grade), MAX_INTERVAL_DAYS);
   return {
     ...card,
-    ease: clamp(card.ease + EASE_CHANGES[grade], MIN_EASE, MAX_EASE),
+    ease: getNextEase(card, grade),
     intervalDays,
     dueAt: addInterval(now, intervalDays),
     reps: card.reps + 1,

@@ -1,9 +1,11 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { without } from 'es-toolkit';
 
 import type { CardState, Grade } from './card-state';
 import type { Streak } from './streak';
 
 export const INVITATION_REVIEW_COUNT = 20;
+const SESSION_TIMEOUT_MS = millisecondsInHour;
 
 /** One grade, with the stored values that Undo restores. */
 export interface Review {
@@ -19,6 +21,7 @@ type SessionPhase =
   { name: 'idle' | 'invitation' } | { name: 'card'; questionId: string; isRevealed: boolean };
 
 export interface SessionState {
+  startedAt: number;
   phase: SessionPhase;
   reviews: (Review & { previousAheadIds: string[] })[];
   /** The question ids that remain in the "Study ahead" batch. */
@@ -36,18 +39,29 @@ export type SessionEvent =
   | { type: 'lookupSkipped' }
   | { type: 'gradeUndone' }
   | { type: 'invitationDismissed' }
-  | { type: 'studyAheadStarted'; questionIds: string[] };
+  | { type: 'studyAheadStarted'; questionIds: string[] }
+  | { type: 'sessionRestarted'; startedAt: number };
 
 const IDLE_PHASE: SessionPhase = { name: 'idle' };
 
-export const INITIAL_SESSION_STATE: SessionState = {
-  phase: IDLE_PHASE,
-  reviews: [],
-  aheadIds: [],
-  skippedIds: [],
-  hasSkippedLookup: false,
-  inviteShown: false,
-};
+export function createSession(startedAt: number, aheadIds: string[]): SessionState {
+  return {
+    startedAt,
+    phase: IDLE_PHASE,
+    reviews: [],
+    aheadIds,
+    skippedIds: [],
+    hasSkippedLookup: false,
+    inviteShown: false,
+  };
+}
+
+/** Study can stay open for days in the background, so a long pause ends the session. */
+export function hasSessionTimedOut({ startedAt, reviews }: SessionState, now: number): boolean {
+  const lastActiveAt = reviews.at(-1)?.reviewedAt ?? startedAt;
+  // The absolute value covers a clock that was set back.
+  return Math.abs(now - lastActiveAt) > SESSION_TIMEOUT_MS;
+}
 
 function addReview(state: SessionState, review: Review): SessionState {
   const reviews = [...state.reviews, { ...review, previousAheadIds: state.aheadIds }];
@@ -94,5 +108,10 @@ export function reduceSession(state: SessionState, event: SessionEvent): Session
       return { ...state, phase: IDLE_PHASE };
     case 'studyAheadStarted':
       return { ...state, aheadIds: event.questionIds };
+    case 'sessionRestarted':
+      return {
+        ...createSession(event.startedAt, state.aheadIds),
+        phase: state.phase.name === 'card' ? state.phase : IDLE_PHASE,
+      };
   }
 }

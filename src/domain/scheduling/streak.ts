@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import {
@@ -19,7 +20,10 @@ export type Streak = z.infer<typeof streakSchema>;
 /** A streak stays current until the end of the day after its last date. */
 function findCurrentStreak(streaks: Streak[], today: CalendarDate): Streak | undefined {
   const yesterday = getCalendarDate(subDays(parseISO(today), 1));
-  return streaks.find((streak) => streak.firstDate <= today && streak.lastDate >= yesterday);
+  // Practice under a wrong clock can leave a short streak inside a longer one.
+  return sortBy(streaks, ['firstDate']).find(
+    (streak) => streak.firstDate <= today && streak.lastDate >= yesterday,
+  );
 }
 
 /**

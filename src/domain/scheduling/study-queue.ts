@@ -1,4 +1,4 @@
-import { dropRightWhile, partition } from 'es-toolkit';
+import { dropRightWhile, partition, sortBy } from 'es-toolkit';
 
 import { getLocalDay, isWithinDay, type LocalDay } from '@/domain/calendar/local-day';
 
@@ -30,6 +30,15 @@ function selectDueEntries(entries: DeckEntry[], today: LocalDay): StudiedEntry[]
     .sort((first, second) => first.card.dueAt - second.card.dueAt);
 }
 
+/** With an interview date, the limit rises so that the last day before it has no new cards. */
+export function getNewCardLimit(unseenCount: number, countdown: InterviewCountdown | null): number {
+  if (countdown === null) {
+    return DAILY_NEW_CARD_COUNT;
+  }
+  const studyDayCount = Math.max(1, countdown.daysRemaining - 1);
+  return Math.max(DAILY_NEW_CARD_COUNT, Math.ceil(unseenCount / studyDayCount));
+}
+
 /** An entry without a known answer keeps its position but does not count against the limit. */
 function selectNewEntries(
   entries: DeckEntry[],
@@ -40,9 +49,8 @@ function selectNewEntries(
   const gradableEntries = unseenEntries.filter(hasKnownAnswer);
   const doneCount = entries.filter(({ card }) => isWithinDay(card?.introducedAt, today)).length;
   // Counting today's cards as unseen keeps the limit constant through the day.
-  const unseenCount = gradableEntries.length + doneCount;
-  const pace = countdown ? Math.ceil(unseenCount / Math.max(1, countdown.daysRemaining - 1)) : 0;
-  const remainingCount = Math.max(0, Math.max(DAILY_NEW_CARD_COUNT, pace) - doneCount);
+  const dailyLimit = getNewCardLimit(gradableEntries.length + doneCount, countdown);
+  const remainingCount = Math.max(0, dailyLimit - doneCount);
   const lastNumber = gradableEntries.slice(0, remainingCount).at(-1)?.question.number ?? 0;
   return unseenEntries.filter(({ question }) => question.number <= lastNumber);
 }
@@ -62,18 +70,23 @@ function selectFinalReviewEntries(
   return candidates.slice(0, Math.max(0, dailyCount - doneCount));
 }
 
-/** The lowest-ease cards, preceded by any of them that the user forgot earlier today. */
+/** Today's due learning cards, every changed answer, then the lowest-ease cards. */
 function selectInterviewDayEntries(entries: DeckEntry[], today: LocalDay): DeckEntry[] {
   const gradableEntries = entries.filter(hasKnownAnswer);
   const [doneEntries, otherEntries] = partition(gradableEntries.filter(isStudied), ({ card }) =>
     isWithinDay(card.lastReviewedAt, today),
   );
-  otherEntries.sort(
-    ({ card: first }, { card: second }) => first.ease - second.ease || first.dueAt - second.dueAt,
-  );
-  const candidates = [...otherEntries, ...gradableEntries.filter(isUnseen)];
-  const remainingCount = Math.max(0, INTERVIEW_DAY_CARD_COUNT - doneEntries.length);
-  return [...selectDueEntries(doneEntries, today), ...candidates.slice(0, remainingCount)];
+  const [changedEntries, unchangedEntries] = partition(otherEntries, (entry) => entry.hasNewAnswer);
+  const candidates = [
+    ...sortBy(unchangedEntries, [({ card }) => card.ease, ({ card }) => card.dueAt]),
+    ...gradableEntries.filter(isUnseen),
+  ];
+  const remainingCount = INTERVIEW_DAY_CARD_COUNT - doneEntries.length - changedEntries.length;
+  return [
+    ...selectDueEntries(doneEntries, today),
+    ...changedEntries,
+    ...candidates.slice(0, Math.max(0, remainingCount)),
+  ];
 }
 
 /**

@@ -10,11 +10,11 @@ export function splitSearchWords(text: string): string[] {
   );
 }
 
-/** Each query word must begin one of `words`; a number must equal one. */
+/** Each query word must begin one of `words`; a number must be whole: "14" finds "14th", not "140". */
 export function matchesQuery(words: string[], queryWords: string[]): boolean {
   return queryWords.every((queryWord) =>
     /^\d+$/.test(queryWord)
-      ? words.includes(queryWord)
+      ? words.some((word) => parseInt(word, 10) === Number(queryWord))
       : words.some((word) => word.startsWith(queryWord)),
   );
 }

@@ -17,6 +17,19 @@ interface BannerContent {
   isCaughtUp: boolean;
 }
 
+function formatCaughtUpCaption(deck: Deck, isInterviewDay: boolean, now: number): string {
+  const today = getLocalDay(now);
+  const [nextDueAt] = getPendingDueTimes(getGradableCards(deck), today);
+  if (nextDueAt !== undefined) {
+    return `Next card ${formatTimeUntil(nextDueAt, now)}`;
+  }
+  if (isInterviewDay) {
+    return 'Good luck today!';
+  }
+  const hasCardsTomorrow = buildStudyQueue(deck, today.endsAt).length > 0;
+  return hasCardsTomorrow ? 'Good work. See you tomorrow.' : 'Nothing is due tomorrow.';
+}
+
 export function getBannerContent(deck: Deck, now: number): BannerContent {
   const dueCount = countDueCards(buildStudyQueue(deck, now));
   const countdown = getInterviewCountdown(deck.interviewDate, now);
@@ -26,13 +39,11 @@ export function getBannerContent(deck: Deck, now: number): BannerContent {
     : 'Add interview date';
 
   if (dueCount === 0) {
-    const [nextDueAt] = getPendingDueTimes(getGradableCards(deck), getLocalDay(now));
-    const farewell = isInterviewDay ? 'Good luck today!' : 'Good work. See you tomorrow.';
     return {
       dateLabel,
       pose: 'success',
       title: 'All caught up',
-      caption: nextDueAt === undefined ? farewell : `Next card ${formatTimeUntil(nextDueAt, now)}`,
+      caption: formatCaughtUpCaption(deck, isInterviewDay, now),
       actionLabel: 'Study ahead',
       isCaughtUp: true,
     };

@@ -1,12 +1,12 @@
-import { nanoid } from 'nanoid/non-secure';
-import { useEffect, useMemo, useReducer, useState } from 'react';
+import { useEffect, useMemo, useReducer } from 'react';
 
 import type { TestVersion } from '@/domain/questions/test-version';
 import type { Grade } from '@/domain/scheduling/card-state';
 import { hasKnownAnswer, type Deck, type DeckEntry } from '@/domain/scheduling/deck';
 import { buildSessionQueue } from '@/domain/scheduling/session-queue';
 import {
-  INITIAL_SESSION_STATE,
+  createSession,
+  hasSessionTimedOut,
   reduceSession,
   type SessionEvent,
   type SessionState,
@@ -31,42 +31,42 @@ function listStudyAheadIds(deck: Deck): string[] {
   return buildStudyAheadBatch(deck).map((entry) => entry.question.id);
 }
 
-/** Stores the StudySession record as the session changes, and returns its start time. */
-function useSessionRecord({ reviews, inviteShown }: SessionState): number {
-  const { clock } = useAppContext().services;
+/** Stores the StudySession record as the session changes. */
+function useSessionRecord({ startedAt, reviews, inviteShown }: SessionState): void {
   const saveSession = useStudyStore((state) => state.saveSession);
   const spokenMode = useSettingsStore((state) => state.settings.spokenMode);
-  const [identity] = useState(() => ({ id: nanoid(), startedAt: clock.getNow() }));
+  const cardsReviewed = reviews.length;
 
   useEffect(() => {
-    saveSession({ ...identity, cardsReviewed: reviews.length, inviteShown, spokenMode });
-  }, [saveSession, identity, reviews.length, inviteShown, spokenMode]);
-
-  return identity.startedAt;
+    saveSession({ id: `study-${startedAt}`, startedAt, cardsReviewed, inviteShown, spokenMode });
+  }, [saveSession, startedAt, cardsReviewed, inviteShown, spokenMode]);
 }
 
 export function useStudySession(testVersion: TestVersion, startsAhead: boolean): StudyController {
+  const { clock } = useAppContext().services;
   const deck = useDeck(testVersion);
   const now = useTimeStore((state) => state.now);
   const saveGrade = useStudyStore((state) => state.gradeCard);
   const undoReview = useStudyStore((state) => state.undoReview);
-  const [session, dispatch] = useReducer(reduceSession, INITIAL_SESSION_STATE, (state) =>
-    startsAhead ? { ...state, aheadIds: listStudyAheadIds(deck) } : state,
+  const [session, dispatch] = useReducer(reduceSession, null, () =>
+    createSession(clock.getNow(), startsAhead ? listStudyAheadIds(deck) : []),
   );
-  const startedAt = useSessionRecord(session);
+  useSessionRecord(session);
   const dueEntries = useMemo(() => buildStudyQueue(deck, now), [deck, now]);
   const queue = buildSessionQueue(deck, dueEntries, session);
 
-  // Recording the card on screen keeps a card that becomes due later from replacing it.
   const [nextEntry] = queue;
-  if (session.phase.name === 'idle' && nextEntry && queue.some(hasKnownAnswer)) {
+  if (hasSessionTimedOut(session, now)) {
+    dispatch({ type: 'sessionRestarted', startedAt: now });
+  } else if (session.phase.name === 'idle' && nextEntry && queue.some(hasKnownAnswer)) {
+    // Recording the card on screen keeps a card that becomes due later from replacing it.
     dispatch({ type: 'cardShown', questionId: nextEntry.question.id });
   }
 
   return {
     deck,
     session,
-    startedAt,
+    startedAt: session.startedAt,
     queue,
     dispatch,
     gradeCard(entry, grade) {
