@@ -9,7 +9,7 @@ import {
   type DiagnosticKind,
 } from '@/domain/diagnostics/diagnostic-event';
 
-import { readRecord, type StoredRecord } from './persistence/stored-record';
+import { readRecord, writeRecord, type StoredRecord } from './persistence/stored-record';
 import type { SettingsState } from './settings-store';
 import type { StoreContext } from './store-context';
 
@@ -28,14 +28,14 @@ export interface DiagnosticsState {
 }
 
 export async function loadDiagnosticsStore(
-  { services, writer }: StoreContext,
+  { services, database }: StoreContext,
   settingsStore: StoreApi<SettingsState>,
 ): Promise<StoreApi<DiagnosticsState>> {
-  const storedEvents = await readRecord(services.storage, DIAGNOSTICS_RECORD);
+  const storedEvents = await readRecord(database, DIAGNOSTICS_RECORD);
 
   return createStore<DiagnosticsState>((set, get) => {
     function saveEvents(events: DiagnosticEvent[]): void {
-      writer.writeRecord(DIAGNOSTICS_RECORD, events);
+      writeRecord(database, DIAGNOSTICS_RECORD, events);
       set({ events });
     }
 

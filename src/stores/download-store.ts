@@ -54,9 +54,10 @@ export function createDownloadStore(mediaCache: MediaCache): StoreApi<DownloadSt
       cancelDownload: () => stopDownload('idle'),
 
       checkDownload(questions) {
-        if (get().status !== 'downloading' || questions !== downloadedQuestions) {
-          const isComplete = listMediaUrls(questions).every((url) => mediaCache.hasClip(url));
-          stopDownload(isComplete ? 'complete' : 'idle');
+        if (listMediaUrls(questions).every((url) => mediaCache.hasClip(url))) {
+          stopDownload('complete');
+        } else if (get().status === 'complete' || questions !== downloadedQuestions) {
+          stopDownload('idle');
         }
       },
 

@@ -8,7 +8,7 @@ import {
 } from '@/domain/billing/entitlement';
 import type { Ownership } from '@/services/billing/billing';
 
-import { readRecord, type StoredRecord } from './persistence/stored-record';
+import { readRecord, writeRecord, type StoredRecord } from './persistence/stored-record';
 import type { StoreContext } from './store-context';
 
 export const ENTITLEMENT_RECORD: StoredRecord<Entitlement> = {
@@ -25,15 +25,15 @@ export interface EntitlementState {
 
 export async function loadEntitlementStore({
   services,
-  writer,
+  database,
 }: StoreContext): Promise<StoreApi<EntitlementState>> {
-  const storedEntitlement = await readRecord(services.storage, ENTITLEMENT_RECORD);
+  const storedEntitlement = await readRecord(database, ENTITLEMENT_RECORD);
 
   return createStore<EntitlementState>((set, get) => {
     function updateEntitlement(changes: Partial<Entitlement>): void {
       const entitlement = { ...get().entitlement, ...changes };
       if (!isEqual(entitlement, get().entitlement)) {
-        writer.writeRecord(ENTITLEMENT_RECORD, entitlement);
+        writeRecord(database, ENTITLEMENT_RECORD, entitlement);
         set({ entitlement });
       }
     }
@@ -43,7 +43,7 @@ export async function loadEntitlementStore({
       setFreeInterviewUsed: (freeFullInterviewUsed) => updateEntitlement({ freeFullInterviewUsed }),
       async applyOwnership({ lifetimePro, transactionId }) {
         updateEntitlement({ lifetimePro, transactionId });
-        const isStored = await writer.flushWrites();
+        const isStored = await database.flushWrites();
         // The store delivers an unfinished transaction again, which recovers a failed write.
         if (isStored && transactionId !== null) {
           await services.billing.finishTransaction(transactionId);

@@ -2,12 +2,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { locationSchema, type Location } from '@/domain/officeholders/location';
 
-import { readRecord, type StoredRecord } from './persistence/stored-record';
+import { readRecord, writeRecord, type StoredRecord } from './persistence/stored-record';
 import type { StoreContext } from './store-context';
 
 const LOCATION_RECORD: StoredRecord<Location | null> = {
   key: 'location',
-  schema: locationSchema.nullable(),
+  schema: locationSchema,
   defaultValue: null,
 };
 
@@ -17,15 +17,14 @@ export interface LocationState {
 }
 
 export async function loadLocationStore({
-  services,
-  writer,
+  database,
 }: StoreContext): Promise<StoreApi<LocationState>> {
-  const storedLocation = await readRecord(services.storage, LOCATION_RECORD);
+  const storedLocation = await readRecord(database, LOCATION_RECORD);
 
   return createStore<LocationState>((set) => ({
     location: storedLocation,
     saveLocation(location) {
-      writer.writeRecord(LOCATION_RECORD, location);
+      writeRecord(database, LOCATION_RECORD, location);
       set({ location });
     },
   }));

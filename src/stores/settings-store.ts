@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/domain/settings/settings';
 
-import { readRecord, type StoredRecord } from './persistence/stored-record';
+import { readRecord, writeRecord, type StoredRecord } from './persistence/stored-record';
 import type { StoreContext } from './store-context';
 
 export const SETTINGS_RECORD: StoredRecord<Settings> = {
@@ -17,16 +17,15 @@ export interface SettingsState {
 }
 
 export async function loadSettingsStore({
-  services,
-  writer,
+  database,
 }: StoreContext): Promise<StoreApi<SettingsState>> {
-  const storedSettings = await readRecord(services.storage, SETTINGS_RECORD);
+  const storedSettings = await readRecord(database, SETTINGS_RECORD);
 
   return createStore<SettingsState>((set, get) => ({
     settings: storedSettings,
     updateSettings(changes) {
       const settings = { ...get().settings, ...changes };
-      writer.writeRecord(SETTINGS_RECORD, settings);
+      writeRecord(database, SETTINGS_RECORD, settings);
       set({ settings });
     },
   }));

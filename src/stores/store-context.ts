@@ -1,9 +1,14 @@
 import type { Services } from '@/services/services';
 
-import type { StorageWriter } from './persistence/storage-writer';
+import type { Database } from './persistence/database';
 
-/** The dependencies of every `load*Store` function. */
+export type StoreServices = Pick<
+  Services,
+  'appVersion' | 'billing' | 'clock' | 'contentSource' | 'mediaCache' | 'storage'
+>;
+
+/** The dependencies of every store that holds user data. */
 export interface StoreContext {
-  services: Services;
-  writer: StorageWriter;
+  services: StoreServices;
+  database: Database;
 }

@@ -1,19 +1,23 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createInterviewHistory } from '@/domain/interview/interview-history';
-import type { Services } from '@/services/services';
 
 import { loadContentStore, type ContentState } from './content/content-store';
+import {
+  createResolvedContentStore,
+  type ResolvedContentState,
+} from './content/resolved-content-store';
 import { loadDiagnosticsStore, type DiagnosticsState } from './diagnostics-store';
 import { createDownloadStore, type DownloadState } from './download-store';
 import { loadEntitlementStore, type EntitlementState } from './entitlement-store';
 import { loadInterviewStore, type InterviewState } from './interviews/interview-store';
 import { loadLocationStore, type LocationState } from './location-store';
 import { createModeSheetStore, type ModeSheetState } from './mode-sheet-store';
+import { openDatabase, type WriteStatus } from './persistence/database';
 import { checkFormatVersion } from './persistence/format-version';
-import { createStorageWriter, type WriteStatus } from './persistence/storage-writer';
 import { loadSettingsStore, type SettingsState } from './settings-store';
-import { deleteStoredData, isDeletionInProgress } from './stored-data-deletion';
+import type { StoreServices } from './store-context';
+import { deleteStoredData } from './stored-data-deletion';
 import { loadStudyStore, type StudyState } from './study-store';
 import { createTimeStore, type TimeState } from './time-store';
 
@@ -25,28 +29,26 @@ export interface Stores {
   interview: StoreApi<InterviewState>;
   location: StoreApi<LocationState>;
   modeSheet: StoreApi<ModeSheetState>;
+  resolvedContent: StoreApi<ResolvedContentState>;
   settings: StoreApi<SettingsState>;
   study: StoreApi<StudyState>;
   time: StoreApi<TimeState>;
   writeStatus: StoreApi<WriteStatus>;
-  /** Resolves to whether every pending value was stored. */
+  /** Resolves to whether every pending change was stored. */
   flushWrites: () => Promise<boolean>;
   /** Keeps the entitlement, the downloaded content and every setting but the interview date. */
   deleteAllData: () => Promise<void>;
 }
 
-/** Rejects when storage cannot be read, or with NewerFormatError. */
-export async function loadStores(services: Services): Promise<Stores> {
-  const writer = createStorageWriter(services.storage);
-  const context = { services, writer };
-  await checkFormatVersion(context);
+/** Rejects when storage cannot be read, or with NewerFormatError, and then writes nothing. */
+export async function loadStores(services: StoreServices): Promise<Stores> {
+  const database = await openDatabase(services.storage);
+  const context = { services, database };
+  await checkFormatVersion(database);
 
   const settings = await loadSettingsStore(context);
-  if (await isDeletionInProgress(context)) {
-    await deleteStoredData(context, settings);
-  }
   const [content, diagnostics, entitlement, location, study] = await Promise.all([
-    loadContentStore(context),
+    loadContentStore(services),
     loadDiagnosticsStore(context, settings),
     loadEntitlementStore(context),
     loadLocationStore(context),
@@ -54,6 +56,7 @@ export async function loadStores(services: Services): Promise<Stores> {
   ]);
   const interview = await loadInterviewStore(context, entitlement, study);
   interview.getState().abandonOpenInterviews();
+  database.enableWrites();
 
   // A card that was just made due must not be compared with an earlier reading of the clock.
   const time = createTimeStore(services.clock);
@@ -63,6 +66,14 @@ export async function loadStores(services: Services): Promise<Stores> {
     }
   });
 
+  function resetStores(): void {
+    diagnostics.setState({ events: [] });
+    interview.setState({ history: createInterviewHistory([]), gapIndex: {}, records: {} });
+    location.setState({ location: null });
+    settings.getState().updateSettings({ interviewDate: null });
+    study.setState({ cards: {}, streaks: [], latestSession: null });
+  }
+
   return {
     content,
     diagnostics,
@@ -71,17 +82,12 @@ export async function loadStores(services: Services): Promise<Stores> {
     interview,
     location,
     modeSheet: createModeSheetStore(),
+    resolvedContent: createResolvedContentStore(content, location, time),
     settings,
     study,
     time,
-    writeStatus: writer.status,
-    flushWrites: writer.flushWrites,
-    async deleteAllData() {
-      await deleteStoredData(context, settings);
-      diagnostics.setState({ events: [] });
-      interview.setState({ history: createInterviewHistory([]), gapIndex: {}, records: {} });
-      location.setState({ location: null });
-      study.setState({ cards: {}, streaks: [], latestSession: null });
-    },
+    writeStatus: database.status,
+    flushWrites: database.flushWrites,
+    deleteAllData: () => deleteStoredData(context, resetStores),
   };
 }

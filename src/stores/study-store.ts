@@ -15,7 +15,7 @@ import type { Review } from '@/domain/scheduling/session-reducer';
 import { addPracticeDate, streakSchema, type Streak } from '@/domain/scheduling/streak';
 import { studySessionSchema, type StudySession } from '@/domain/scheduling/study-session';
 
-import { readRecord, type StoredRecord } from './persistence/stored-record';
+import { readRecord, writeRecord, type StoredRecord } from './persistence/stored-record';
 import type { StoreContext } from './store-context';
 
 const CARDS_RECORD: StoredRecord<CardStates> = {
@@ -49,24 +49,24 @@ export interface StudyState {
 }
 
 export async function loadStudyStore({
-  services: { storage, clock },
-  writer,
+  services: { clock },
+  database,
 }: StoreContext): Promise<StoreApi<StudyState>> {
   const [storedCards, storedStreaks, storedSession] = await Promise.all([
-    readRecord(storage, CARDS_RECORD),
-    readRecord(storage, STREAKS_RECORD),
-    readRecord(storage, SESSION_RECORD),
+    readRecord(database, CARDS_RECORD),
+    readRecord(database, STREAKS_RECORD),
+    readRecord(database, SESSION_RECORD),
   ]);
 
   return createStore<StudyState>((set, get) => {
     function saveCards(cards: CardStates): void {
-      writer.writeRecord(CARDS_RECORD, cards);
+      writeRecord(database, CARDS_RECORD, cards);
       set({ cards });
     }
 
     function saveStreaks(streaks: Streak[]): void {
       if (streaks !== get().streaks) {
-        writer.writeRecord(STREAKS_RECORD, streaks);
+        writeRecord(database, STREAKS_RECORD, streaks);
         set({ streaks });
       }
     }
@@ -109,7 +109,7 @@ export async function loadStudyStore({
       },
 
       saveSession(latestSession) {
-        writer.writeRecord(SESSION_RECORD, latestSession);
+        writeRecord(database, SESSION_RECORD, latestSession);
         set({ latestSession });
       },
     };

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { AppContextValue } from '@/hooks/app-context';
 import { createAudioSessionController } from '@/services/audio/audio-session-controller';
@@ -27,9 +27,14 @@ async function launchApp(services: Services): Promise<Launch> {
 
 export function useLaunch(services: Services): { launch: Launch; retryLaunch: () => void } {
   const [launch, setLaunch] = useState<Launch>({ status: 'loading' });
-  const startLaunch = useCallback(() => void launchApp(services).then(setLaunch), [services]);
+  const isLoading = launch.status === 'loading';
 
-  useEffect(startLaunch, [startLaunch]);
+  // Loading follows the status, so that two taps on Retry cannot open storage twice.
+  useEffect(() => {
+    if (isLoading) {
+      void launchApp(services).then(setLaunch);
+    }
+  }, [isLoading, services]);
 
-  return { launch, retryLaunch: startLaunch };
+  return { launch, retryLaunch: () => setLaunch({ status: 'loading' }) };
 }

@@ -1,6 +1,7 @@
 import { attemptAsync } from 'es-toolkit';
-import type { z } from 'zod';
+import { z } from 'zod';
 
+import { timestampSchema } from '@/domain/calendar/calendar-date';
 import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 
 // Downloaded content is not user data: the app has a bundled copy and can download it again. A
@@ -8,23 +9,31 @@ import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 
 export const CONTENT_KEY_PREFIX = 'content/';
 
-/** Returns null when the value is absent, unreadable or invalid. */
-export async function readCachedContent<Value>(
+const cacheEntrySchema = z.object({
+  /** The version of the app that validated `items`. */
+  appVersion: z.string(),
+  fetchedAt: timestampSchema,
+  /** Null while the bundled copy is current. */
+  items: z.array(z.unknown()).min(1).nullable(),
+});
+export type CacheEntry = z.infer<typeof cacheEntrySchema>;
+
+/** Returns null when the entry is absent, unreadable or invalid. */
+export async function readCacheEntry(
   storage: KeyValueStorage,
-  name: string,
-  schema: z.ZodType<Value>,
-): Promise<Value | null> {
-  const [, value] = await attemptAsync(async () => {
-    const json = await storage.getItem(CONTENT_KEY_PREFIX + name);
-    return json === null ? null : schema.parse(JSON.parse(json));
+  path: string,
+): Promise<CacheEntry | null> {
+  const [, entry] = await attemptAsync(async () => {
+    const json = await storage.getItem(CONTENT_KEY_PREFIX + path);
+    return json === null ? null : cacheEntrySchema.parse(JSON.parse(json));
   });
-  return value;
+  return entry;
 }
 
-export function writeCachedContent(
+export function writeCacheEntry(
   storage: KeyValueStorage,
-  name: string,
-  value: unknown,
+  path: string,
+  entry: CacheEntry,
 ): Promise<void> {
-  return storage.multiSet([[CONTENT_KEY_PREFIX + name, JSON.stringify(value)]]);
+  return storage.multiSet([[CONTENT_KEY_PREFIX + path, JSON.stringify(entry)]]);
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { z } from 'zod';
 
 import { interviewSchema, type Interview } from '@/domain/interview/interview';
@@ -7,10 +8,9 @@ import {
   verdictSchema,
   type InterviewAnswer,
 } from '@/domain/interview/interview-answer';
-import type { KeyValueStorage } from '@/services/storage/key-value-storage';
 
-import type { StorageWriter } from '../persistence/storage-writer';
-import { readRecord, type StoredRecord } from '../persistence/stored-record';
+import type { Database } from '../persistence/database';
+import { readRecord, writeRecord, type StoredRecord } from '../persistence/stored-record';
 
 export const INTERVIEW_KEY_PREFIX = 'interview/';
 
@@ -21,7 +21,7 @@ export interface InterviewRecord {
 
 const textListSchema = z.array(z.string());
 
-/** An answer is stored as a row: field names would double its size, and Android allows 6 MB by default. */
+/** An answer is stored as a row, because field names would double the size of the history. */
 const answerRowSchema = z.tuple([
   z.string(), // questionId
   z.string(), // transcript
@@ -82,10 +82,10 @@ function getStoredRecord(interviewId: string): StoredRecord<StoredInterview | nu
 
 /** Returns null when the record is absent or invalid. */
 export async function readInterviewRecord(
-  storage: KeyValueStorage,
+  database: Database,
   interviewId: string,
 ): Promise<InterviewRecord | null> {
-  const stored = await readRecord(storage, getStoredRecord(interviewId));
+  const stored = await readRecord(database, getStoredRecord(interviewId));
   if (!stored) {
     return null;
   }
@@ -93,11 +93,19 @@ export async function readInterviewRecord(
   return { interview: stored.interview, answers };
 }
 
+/** Leaves out the records that are absent or invalid. */
+export async function readInterviewRecords(
+  database: Database,
+  interviewIds: string[],
+): Promise<InterviewRecord[]> {
+  return compact(await Promise.all(interviewIds.map((id) => readInterviewRecord(database, id))));
+}
+
 export function writeInterviewRecord(
-  writer: StorageWriter,
+  database: Database,
   { interview, answers }: InterviewRecord,
 ): void {
-  writer.writeRecord(getStoredRecord(interview.id), {
+  writeRecord(database, getStoredRecord(interview.id), {
     interview,
     answerRows: answers.map(encodeAnswer),
   });

@@ -26,7 +26,8 @@ import type { TestVersion } from '@/domain/questions/test-version';
 import type { EntitlementState } from '../entitlement-store';
 import type { StoreContext } from '../store-context';
 import type { StudyState } from '../study-store';
-import { GAP_INDEX_RECORD, loadInterviewIndex, writeIndexPage } from './interview-index';
+import { loadGapIndex, writeGapIndex } from './gap-index';
+import { loadInterviewIndex, writeLastPage } from './interview-index';
 import {
   readInterviewRecord,
   writeInterviewRecord,
@@ -44,31 +45,31 @@ export interface InterviewState {
   abandonOpenInterviews: () => void;
   /** Adds the record to `records`, unless it is absent or invalid. Rejects on a storage error. */
   loadRecord: (interviewId: string) => Promise<void>;
-  /** Applies Again once for each missed answer to `questionIds` in a loaded record. */
+  /** Applies Again once for each missed answer to `questionIds`. Call `loadRecord` first. */
   addGapsToStudy: (interviewId: string, questionIds: string[]) => void;
   disputeAnswer: (interviewId: string, questionId: string) => void;
 }
 
 export async function loadInterviewStore(
-  context: StoreContext,
+  { services, database }: StoreContext,
   entitlementStore: StoreApi<EntitlementState>,
   studyStore: StoreApi<StudyState>,
 ): Promise<StoreApi<InterviewState>> {
-  const { services, writer } = context;
-  const storedIndex = await loadInterviewIndex(context);
+  const storedIndex = await loadInterviewIndex(database);
+  const storedGapIndex = await loadGapIndex(database, storedIndex.interviews);
+  const lostRecordIds = new Set<string>();
 
   return createStore<InterviewState>((set, get) => {
     function saveRecord(record: InterviewRecord): void {
-      writeInterviewRecord(writer, record);
+      writeInterviewRecord(database, record);
       set({ records: { ...get().records, [record.interview.id]: record } });
     }
 
     function saveGapIndex(gapIndex: GapIndex): void {
-      writer.writeRecord(GAP_INDEX_RECORD, gapIndex);
+      writeGapIndex(database, gapIndex);
       set({ gapIndex });
     }
 
-    /** The index page is written last: launch repairs any interview that is missing from it. */
     function closeRecord({ interview: openInterview, answers }: InterviewRecord): void {
       const interview = closeInterview(openInterview, answers, services.clock.getNow());
       if (refundsFreeInterview(interview, answers.length)) {
@@ -77,7 +78,7 @@ export async function loadInterviewStore(
       saveRecord({ interview, answers });
       saveGapIndex(indexAnswers(get().gapIndex, interview, answers));
       const interviews = [interview, ...get().history.closed];
-      writeIndexPage(writer, interviews, interview);
+      writeLastPage(database, interviews);
       set({ history: createInterviewHistory(interviews) });
     }
 
@@ -90,14 +91,26 @@ export async function loadInterviewStore(
         targets.includes(answer) ? { ...answer, gapStatus } : answer,
       );
       saveRecord({ ...record, answers });
-      for (const answer of targets) {
-        saveGapIndex(reindexAnswer(get().gapIndex, { ...answer, gapStatus }));
+      const changedAnswers = targets.map((answer) => ({ ...answer, gapStatus }));
+      saveGapIndex(changedAnswers.reduce(reindexAnswer, get().gapIndex));
+    }
+
+    /** The gap index still lists the gaps of an interview whose record was corrupt. */
+    function addIndexedGaps(questionIds: string[]): void {
+      const gapIndex = { ...get().gapIndex };
+      for (const questionId of questionIds) {
+        const summary = gapIndex[questionId];
+        if (summary?.gapStatus === 'open') {
+          studyStore.getState().scheduleMissedCards([questionId]);
+          gapIndex[questionId] = { ...summary, gapStatus: 'added' };
+        }
       }
+      saveGapIndex(gapIndex);
     }
 
     return {
       history: createInterviewHistory(storedIndex.interviews),
-      gapIndex: storedIndex.gapIndex,
+      gapIndex: storedGapIndex,
       records: keyBy(storedIndex.openRecords, (record) => record.interview.id),
 
       startInterview(kind, testVersion) {
@@ -145,23 +158,26 @@ export async function loadInterviewStore(
         if (get().records[interviewId]) {
           return;
         }
-        const record = await readInterviewRecord(services.storage, interviewId);
+        const record = await readInterviewRecord(database, interviewId);
         if (record) {
           // A copy that was loaded and changed during the read takes precedence.
           set({ records: { [interviewId]: record, ...get().records } });
+        } else {
+          lostRecordIds.add(interviewId);
         }
       },
 
       addGapsToStudy(interviewId, questionIds) {
         const record = get().records[interviewId];
-        if (!record) {
-          return;
+        if (record) {
+          const targets = record.answers.filter(
+            ({ questionId, gapStatus }) => gapStatus === 'open' && questionIds.includes(questionId),
+          );
+          studyStore.getState().scheduleMissedCards(targets.map(({ questionId }) => questionId));
+          setGapStatus(record, targets, 'added');
+        } else if (lostRecordIds.has(interviewId)) {
+          addIndexedGaps(questionIds);
         }
-        const targets = record.answers.filter(
-          ({ questionId, gapStatus }) => gapStatus === 'open' && questionIds.includes(questionId),
-        );
-        studyStore.getState().scheduleMissedCards(targets.map(({ questionId }) => questionId));
-        setGapStatus(record, targets, 'added');
       },
 
       disputeAnswer(interviewId, questionId) {

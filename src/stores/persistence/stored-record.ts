@@ -1,35 +1,59 @@
-import { attempt } from 'es-toolkit';
-import { nanoid } from 'nanoid/non-secure';
+import { attempt, isPlainObject, omitBy } from 'es-toolkit';
 import type { z } from 'zod';
 
-import type { KeyValueStorage } from '@/services/storage/key-value-storage';
-
-export const QUARANTINE_KEY_PREFIX = 'quarantine/';
+import type { Database } from './database';
+import { createQuarantineKey } from './quarantine';
 
 /** One JSON value in storage. */
 export interface StoredRecord<Value> {
   key: string;
   schema: z.ZodType<Value>;
+  /** Null for a value that is useful only when all of it is valid. */
   defaultValue: Value;
 }
 
+/** Drops the elements or properties that `error` names. A property of `defaultValue` is restored. */
+function omitInvalidEntries(value: unknown, error: z.ZodError, defaultValue: unknown): unknown {
+  const invalidKeys = new Set(error.issues.map((issue) => issue.path[0]));
+  if (Array.isArray(value) && Array.isArray(defaultValue)) {
+    return value.filter((_element, index) => !invalidKeys.has(index));
+  }
+  if (isPlainObject(value) && isPlainObject(defaultValue)) {
+    return { ...defaultValue, ...omitBy(value, (_property, key) => invalidKeys.has(key)) };
+  }
+  return undefined;
+}
+
+/** A null `value` removes the key. */
+export function writeRecord<Value>(
+  database: Database,
+  record: StoredRecord<Value>,
+  value: Value,
+): void {
+  database.setItem(record.key, value === null ? null : JSON.stringify(value));
+}
+
 /**
- * Returns `record.defaultValue` when the key is absent or its value is invalid. An invalid value is
- * moved to a quarantine key first, so that no later write replaces it. A storage error rejects.
+ * Returns `record.defaultValue` when the key is absent. An invalid value is quarantined and replaced
+ * by its valid entries, so that one invalid card does not cost the others. A storage error rejects.
  */
 export async function readRecord<Value>(
-  storage: KeyValueStorage,
+  database: Database,
   record: StoredRecord<Value>,
 ): Promise<Value> {
-  const json = await storage.getItem(record.key);
+  const { key, schema, defaultValue } = record;
+  const json = await database.getItem(key);
   if (json === null) {
-    return record.defaultValue;
+    return defaultValue;
   }
-  const [, result] = attempt(() => record.schema.safeParse(JSON.parse(json)));
-  if (result?.success) {
+  const [, value] = attempt((): unknown => JSON.parse(json));
+  const result = schema.safeParse(value);
+  if (result.success) {
     return result.data;
   }
-  await storage.multiSet([[`${QUARANTINE_KEY_PREFIX}${record.key}/${nanoid()}`, json]]);
-  await storage.multiRemove([record.key]);
-  return record.defaultValue;
+  const validEntries = omitInvalidEntries(value, result.error, defaultValue);
+  const recoveredValue = schema.safeParse(validEntries).data ?? defaultValue;
+  database.setItem(createQuarantineKey(key), json);
+  writeRecord(database, record, recoveredValue);
+  return recoveredValue;
 }
