@@ -1,3 +1,4 @@
+import { gradeAnswer } from '@/domain/grading/grade-answer';
 import { MAX_TRANSCRIPT_LENGTH } from '@/domain/grading/transcript-limit';
 import type { ResolvedQuestion } from '@/domain/questions/resolved-question';
 
@@ -8,11 +9,13 @@ import {
   enterPhase,
   isAwaitingAnswer,
   isListening,
+  type RoundPhase,
   type RoundState,
   type TypingReason,
 } from './round-state';
 import { completeTurn, refreshQuestions, startTurn } from './round-turns';
 
+/** An event that can start a turn carries `questions`, the bank with the current answers. */
 export type RoundEvent =
   | { type: 'lookupClosed' | 'resumed'; questions: ResolvedQuestion[] }
   | { type: 'playbackEnded' }
@@ -23,12 +26,12 @@ export type RoundEvent =
   | { type: 'typingRequested'; reason: TypingReason }
   | { type: 'speechRequested' }
   | { type: 'noSpeechHeard' }
-  | { type: 'recognizerFailed' }
+  | { type: 'recognizerFailed'; hasHeardWords: boolean }
   | { type: 'speechEnded' }
   | { type: 'transcriptFinalized'; transcript: string }
   /** An empty `transcript` is "I don't know". */
   | { type: 'answerSubmitted'; transcript: string }
-  | { type: 'answerGraded'; verdict: Verdict }
+  | { type: 'answerGraded'; verdict: Verdict; questions: ResolvedQuestion[] }
   | { type: 'paused' };
 
 /** Ignoring an event outside its phase is what makes late and repeated events harmless. */
@@ -52,11 +55,12 @@ function acceptsEvent(state: RoundState, event: RoundEvent): boolean {
     case 'answerGraded':
       return phaseName === 'grading';
     case 'hintRequested':
+      return isAwaitingAnswer(state) && allowsHelp(state) && state.helpLevel === 'none';
     case 'answerRequested':
       return isAwaitingAnswer(state) && allowsHelp(state);
     case 'speechRequested':
-      return isAwaitingAnswer(state) || phaseName === 'paused';
     case 'typingRequested':
+      return phaseName !== 'finished';
     case 'replayRequested':
     case 'answerSubmitted':
     case 'paused':
@@ -64,20 +68,37 @@ function acceptsEvent(state: RoundState, event: RoundEvent): boolean {
   }
 }
 
-/** Discards the words heard so far. Playback in progress continues, and a pause stays. */
+/** Discards the words heard so far. Playback and grading continue, and a pause stays. */
 function restartAnswer(state: RoundState): RoundState {
-  const hasStarted = state.phase.name === 'answering' || state.phase.name === 'noSpeech';
+  const hasStarted = ['answering', 'noSpeech', 'finalizing'].includes(state.phase.name);
   return hasStarted ? enterPhase(state, { name: 'answering' }) : state;
 }
 
-function submitSpeech(state: RoundState, transcript: string): RoundState {
-  if (transcript === '') {
-    return enterPhase(state, { name: 'noSpeech' });
+function recoverFromRecognizerError(state: RoundState, hasHeardWords: boolean): RoundState {
+  if (state.hasRetriedRecognizer) {
+    return restartAnswer({ ...state, typingReason: 'recognizerError' });
   }
+  // A silent retry in the middle of an answer would hear, and grade, only its second half.
+  const phase: RoundPhase = { name: hasHeardWords ? 'asking' : 'answering' };
+  return enterPhase({ ...state, hasRetriedRecognizer: true }, phase);
+}
+
+function submitAnswer(state: RoundState, transcript: string): RoundState {
   return enterPhase(
     state,
     isRepeatRequest(transcript) ? { name: 'asking' } : { name: 'grading', transcript },
   );
+}
+
+function submitSpeech(state: RoundState, transcript: string): RoundState {
+  const { phase, turn } = state;
+  // A short answer such as "six" can arrive only with the final transcript. Any other late words
+  // may be an answer that the timeout cut off, so they are not graded.
+  const hasAnswer =
+    phase.name === 'finalizing' && phase.cause === 'noSpeechHeard'
+      ? gradeAnswer(turn.question, transcript).verdict === 'correct'
+      : transcript !== '';
+  return hasAnswer ? submitAnswer(state, transcript) : enterPhase(state, { name: 'noSpeech' });
 }
 
 /** The state machine of both quick practice and the full interview. */
@@ -103,20 +124,17 @@ export function reduceRound(state: RoundState, event: RoundEvent): RoundState {
       return restartAnswer({ ...state, typingReason: event.reason });
     case 'speechRequested':
       return restartAnswer({ ...state, typingReason: null });
-    case 'noSpeechHeard':
-      return enterPhase(state, { name: 'noSpeech' });
     case 'recognizerFailed':
-      return state.hasRetriedRecognizer
-        ? restartAnswer({ ...state, typingReason: 'recognizerError' })
-        : restartAnswer({ ...state, hasRetriedRecognizer: true });
+      return recoverFromRecognizerError(state, event.hasHeardWords);
+    case 'noSpeechHeard':
     case 'speechEnded':
-      return enterPhase(state, { name: 'finalizing' });
+      return enterPhase(state, { name: 'finalizing', cause: event.type });
     case 'transcriptFinalized':
       return submitSpeech(state, event.transcript.trim().slice(0, MAX_TRANSCRIPT_LENGTH));
     case 'answerSubmitted':
-      return enterPhase(state, { name: 'grading', transcript: event.transcript.trim() });
+      return submitAnswer(state, event.transcript.trim());
     case 'answerGraded':
-      return completeTurn(state, event.verdict);
+      return completeTurn(refreshQuestions(state, event.questions), event.verdict);
     case 'paused':
       return enterPhase(state, { name: 'paused' });
   }

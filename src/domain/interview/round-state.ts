@@ -21,7 +21,7 @@ export type RoundPhase =
   | { name: 'answering' }
   | { name: 'noSpeech' }
   /** The recognizer has been stopped and has not yet returned its final transcript. */
-  | { name: 'finalizing' }
+  | { name: 'finalizing'; cause: 'speechEnded' | 'noSpeechHeard' }
   | { name: 'grading'; transcript: string }
   | { name: 'paused' }
   | { name: 'finished' };

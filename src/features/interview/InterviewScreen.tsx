@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactNode } from 'react';
 
-import type { RoundState } from '@/domain/interview/round-state';
+import { listRemainingMediaUrls } from '@/domain/interview/round-media';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { usePrefetch } from '@/hooks/use-prefetch';
 import type { ScreenProps } from '@/lib/routes';
@@ -11,21 +11,6 @@ import { TurnView } from './TurnView';
 import { useLeaveGuard } from './use-leave-guard';
 import { useRound } from './use-round';
 import { useSpeechRecovery } from './use-speech-recovery';
-
-function listRemainingMediaUrls({
-  turn,
-  upcomingTurns,
-  spareQuestions,
-  spokenMode,
-}: RoundState): (string | null)[] {
-  const questions = [
-    turn.question,
-    ...spareQuestions,
-    ...upcomingTurns.map(({ question }) => question),
-  ];
-  const videoUrls = spokenMode === 'video' ? questions.map((question) => question.videoUrl) : [];
-  return [...videoUrls, ...questions.map((question) => question.questionAudioUrl)];
-}
 
 /** One round: a quick practice or a full interview. */
 export function InterviewScreen({ navigation, route }: ScreenProps<'Interview'>): ReactNode {

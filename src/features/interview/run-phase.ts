@@ -1,21 +1,18 @@
+import { createHelpUtterance } from '@/domain/interview/round-media';
 import type { RoundEvent } from '@/domain/interview/round-reducer';
-import { isScoredTurn, type RoundState } from '@/domain/interview/round-state';
-import { getEasiestAnswers } from '@/domain/questions/answer-text';
-import {
-  createAnswerUtterance,
-  createQuestionUtterance,
-  type Utterance,
-} from '@/domain/questions/utterance';
+import { isScoredTurn } from '@/domain/interview/round-state';
+import { createQuestionUtterance, type Utterance } from '@/domain/questions/utterance';
 import type { AppContextValue } from '@/hooks/app-context';
 
 import { gradeTurn } from './grade-turn';
+import type { RoundController } from './round-controller';
 
 /**
  * Does the work of the current phase and resolves to the event that ends it. Resolves to null for a
  * phase that the user, OfficerVideo or LiveTranscript ends.
  */
 export async function runPhase(
-  round: RoundState,
+  { round, questions }: Pick<RoundController, 'round' | 'questions'>,
   interviewId: string,
   { audioSession, services, stores }: AppContextValue,
   signal: AbortSignal,
@@ -34,11 +31,8 @@ export async function runPhase(
       const playsVideo = round.spokenMode === 'video' && question.videoUrl !== null;
       return playsVideo ? null : playUtterance(createQuestionUtterance(question));
     }
-    case 'speakingAnswer': {
-      // The recording lists every accepted answer, and help shows only the easiest.
-      const audioUrl = question.answers.length === 1 ? question.answerAudioUrl : null;
-      return playUtterance(createAnswerUtterance(getEasiestAnswers(question), audioUrl));
-    }
+    case 'speakingAnswer':
+      return playUtterance(createHelpUtterance(question));
     case 'finalizing':
       return { type: 'transcriptFinalized', transcript: await audioSession.stopListening() };
     case 'grading': {
@@ -46,7 +40,7 @@ export async function runPhase(
       if (isScoredTurn(round) && !signal.aborted) {
         stores.interview.getState().saveAnswer(interviewId, answer);
       }
-      return { type: 'answerGraded', verdict: answer.verdict };
+      return { type: 'answerGraded', verdict: answer.verdict, questions };
     }
     default:
       return null;

@@ -14,13 +14,20 @@ import type { RoundController } from './round-controller';
 export const SILENCE_TIMEOUT_MS = 2500;
 const NO_SPEECH_TIMEOUT_MS = 12_000;
 
-const ERROR_EVENTS: Record<RecognizerError['kind'], RoundEvent> = {
-  noSpeech: { type: 'noSpeechHeard' },
-  interrupted: { type: 'paused' },
-  permissionDenied: { type: 'typingRequested', reason: 'permissionDenied' },
-  languageMissing: { type: 'typingRequested', reason: 'unavailable' },
-  failed: { type: 'recognizerFailed' },
-};
+function getErrorEvent(kind: RecognizerError['kind'], hasHeardWords: boolean): RoundEvent {
+  switch (kind) {
+    case 'noSpeech':
+      return { type: 'noSpeechHeard' };
+    case 'interrupted':
+      return { type: 'paused' };
+    case 'permissionDenied':
+      return { type: 'typingRequested', reason: 'permissionDenied' };
+    case 'languageMissing':
+      return { type: 'typingRequested', reason: 'unavailable' };
+    case 'failed':
+      return { type: 'recognizerFailed', hasHeardWords };
+  }
+}
 
 interface Listening {
   transcript: string;
@@ -56,7 +63,7 @@ export function useListening(
     if (endsSpeech) {
       recordEvent('recognizerError', `${code} on question ${question.id}`);
     }
-    dispatch(ERROR_EVENTS[kind]);
+    dispatch(getErrorEvent(kind, transcript !== ''));
   });
 
   const startListening = useEffectEvent((signal: AbortSignal) => {

@@ -22,7 +22,7 @@ export function useRound({
   );
 
   const startPhase = useEffectEvent(async (signal: AbortSignal) => {
-    const event = await runPhase(round, interview.id, context, signal);
+    const event = await runPhase({ round, questions }, interview.id, context, signal);
     if (event && !signal.aborted) {
       dispatch(event);
     }
