@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { Utterance } from '@/domain/questions/utterance';
 import type { PlaybackSpeed } from '@/services/audio/audio-player';
@@ -13,7 +13,7 @@ interface Playback {
   togglePlayback: () => void;
 }
 
-/** The sound stops when the calling component unmounts or its screen loses focus. */
+/** The sound stops when `utterance` changes, the caller unmounts or its screen loses focus. */
 export function usePlayback(utterance: Utterance, speed: PlaybackSpeed): Playback {
   const { audioSession } = useAppContext();
   const [status, setStatus] = useState<PlaybackStatus>('idle');
@@ -25,6 +25,7 @@ export function usePlayback(utterance: Utterance, speed: PlaybackSpeed): Playbac
   }, []);
 
   useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
+  useEffect(() => stopPlayback, [utterance.text, stopPlayback]);
 
   async function startPlayback(): Promise<void> {
     const controller = new AbortController();

@@ -57,6 +57,10 @@ export function createAudioSessionController(
 
   /** Returns a function that tells whether the new activity is still the current one. */
   function startActivity(signal: AbortSignal): () => boolean {
+    // A signal that is already aborted fires no `abort` event.
+    if (signal.aborted) {
+      return () => false;
+    }
     stopActivity();
     const activityId = currentActivityId;
     const isCurrent = (): boolean => activityId === currentActivityId;
@@ -68,36 +72,57 @@ export function createAudioSessionController(
     return isCurrent;
   }
 
-  async function findClipUri(audioUrl: string): Promise<string | null> {
-    try {
-      return await withTimeout(() => mediaCache.getClipUri(audioUrl), CLIP_READY_TIMEOUT_MS);
-    } catch {
-      onAudioFailure(`clip not ready: ${audioUrl}`);
-      return null;
+  function findClipUri(audioUrl: string): Promise<string | null> {
+    return withTimeout(() => mediaCache.getClipUri(audioUrl), CLIP_READY_TIMEOUT_MS).catch(
+      () => null,
+    );
+  }
+
+  async function playRecording(
+    audioUrl: string,
+    speed: PlaybackSpeed,
+    isCurrent: () => boolean,
+  ): Promise<PlaybackOutcome> {
+    const [clipUri] = await Promise.all([findClipUri(audioUrl), microphoneRelease]);
+    if (!isCurrent()) {
+      return 'stopped';
     }
+    if (clipUri === null) {
+      onAudioFailure(`clip not ready: ${audioUrl}`);
+      return 'failed';
+    }
+    const outcome = await audioPlayer.playClip(clipUri, speed);
+    if (outcome === 'failed') {
+      mediaCache.removeClip(audioUrl);
+      onAudioFailure(`clip not playable: ${audioUrl}`);
+    }
+    return outcome;
+  }
+
+  async function speakText(
+    text: string,
+    speed: PlaybackSpeed,
+    isCurrent: () => boolean,
+  ): Promise<PlaybackOutcome> {
+    await microphoneRelease;
+    if (!isCurrent()) {
+      return 'stopped';
+    }
+    const outcome = await audioPlayer.speakText(text, speed);
+    if (outcome === 'failed') {
+      onAudioFailure('speech synthesis failed');
+    }
+    return outcome;
   }
 
   return {
     async playUtterance({ audioUrl, text }, speed, signal) {
       const isCurrent = startActivity(signal);
-      const clipUri = audioUrl && (await findClipUri(audioUrl));
-      await microphoneRelease;
-      if (audioUrl && clipUri && isCurrent()) {
-        const clipOutcome = await audioPlayer.playClip(clipUri, speed);
-        if (clipOutcome !== 'failed') {
-          return clipOutcome;
-        }
-        mediaCache.removeClip(audioUrl);
-        onAudioFailure(`clip not playable: ${audioUrl}`);
+      if (audioUrl === null) {
+        return speakText(text, speed, isCurrent);
       }
-      if (!isCurrent()) {
-        return 'stopped';
-      }
-      const speechOutcome = await audioPlayer.speakText(text, speed);
-      if (speechOutcome === 'failed') {
-        onAudioFailure('speech synthesis failed');
-      }
-      return speechOutcome;
+      const outcome = await playRecording(audioUrl, speed, isCurrent);
+      return outcome === 'failed' ? speakText(text, speed, isCurrent) : outcome;
     },
 
     async prepareVideo() {
