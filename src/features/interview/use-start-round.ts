@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { getFullInterviewAccess } from '@/domain/billing/entitlement';
 import type { InterviewKind } from '@/domain/interview/interview';
 import type { TypingReason } from '@/domain/interview/round-state';
 import type { SpokenMode } from '@/domain/settings/settings';
@@ -17,7 +18,8 @@ async function findTypingReason(
     return 'userChoice';
   }
   let availability = await recognizer.getAvailability();
-  if (availability === 'permissionRequired') {
+  // Android reports a dismissed prompt as denied. After a real denial, the request shows nothing.
+  if (availability === 'permissionRequired' || availability === 'permissionDenied') {
     availability = await recognizer.requestPermission();
   }
   if (availability === 'available') {
@@ -46,6 +48,12 @@ export function useStartRound(kind: InterviewKind): RoundStarter {
       return;
     }
     closeSheet();
+    const { entitlement } = stores.entitlement.getState();
+    if (kind === 'full' && getFullInterviewAccess(entitlement) === 'locked') {
+      // A refund arrived while the sheet was open.
+      navigation.navigate('Paywall', { startsInterview: true });
+      return;
+    }
     stores.settings.getState().updateSettings({ spokenMode });
     const interview = stores.interview.getState().startInterview(kind, testVersion);
     // Leaving the round returns to the tabs, not to the Paywall or the invitation.
