@@ -54,6 +54,9 @@ export function createClipSound(uri: string, speed: PlaybackSpeed): Sound {
 
     restartTimer('failed', STALL_TIMEOUT_MS);
     subscription = player.addListener('playbackStatusUpdate', handleStatus);
+    if (player.isLoaded) {
+      playOnce();
+    }
   }
 
   function release(): void {

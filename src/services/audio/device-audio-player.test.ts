@@ -9,7 +9,7 @@ jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync
 jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: jest.fn(async () => {}),
-  getAvailableVoicesAsync: async () => [],
+  getAvailableVoicesAsync: async () => [{ identifier: 'en-us-x-iol-local', language: 'en-US' }],
 }));
 
 function createNativePlayer() {
@@ -80,6 +80,15 @@ describe('playClip', () => {
 
     nativePlayer.emitStatus({ isLoaded: true });
     nativePlayer.emitStatus({ isLoaded: true, playing: true });
+
+    expect(nativePlayer.play).toHaveBeenCalledTimes(1);
+  });
+
+  it('plays a clip that loaded before the first status event', () => {
+    const nativePlayer = { ...createNativePlayer(), isLoaded: true };
+    (createAudioPlayer as jest.Mock).mockReturnValueOnce(nativePlayer);
+
+    createDeviceAudioPlayer().playClip('file:///clip.m4a', 'normal');
 
     expect(nativePlayer.play).toHaveBeenCalledTimes(1);
   });
@@ -201,6 +210,28 @@ describe('playClip', () => {
     nativePlayer.emitStatus({ didJustFinish: true });
 
     await expect(outcome).resolves.toBe('finished');
+  });
+});
+
+describe('speakText', () => {
+  it('uses the offline voice once the voice list has arrived', async () => {
+    const audioPlayer = createDeviceAudioPlayer();
+    await jest.advanceTimersByTimeAsync(0);
+
+    audioPlayer.speakText('Albany', 'normal');
+
+    expect(Speech.speak).toHaveBeenCalledWith(
+      'Albany',
+      expect.objectContaining({ voice: 'en-us-x-iol-local' }),
+    );
+  });
+
+  it('stops the current clip', async () => {
+    const { audioPlayer, outcome } = startClip();
+
+    audioPlayer.speakText('Albany', 'normal');
+
+    await expect(outcome).resolves.toBe('stopped');
   });
 });
 
