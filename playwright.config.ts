@@ -8,6 +8,7 @@ const SCREENSHOT_SIZES = {
   small: { width: 320, height: 568 },
   phone: { width: 390, height: 844 },
   tablet: { width: 820, height: 1180 },
+  'tablet-landscape': { width: 1180, height: 820 },
   'large-text': { width: 390, height: 844 },
 };
 

@@ -34,7 +34,7 @@ export async function createDevServices(fakeRecognizer: FakeRecognizer): Promise
     const { speech } = getSettings();
     return speech === 'real'
       ? real.recognizer
-      : Object.assign(fakeRecognizer, { availability: speech });
+      : Object.assign(fakeRecognizer, { availability: speech, grantsPermission: false });
   }
 
   function selectBilling(): Billing {

@@ -47,7 +47,10 @@ export function App({ services }: { services: Services }): ReactNode {
             >
               <BackgroundTasks />
               <WriteFailureBanner />
-              <RootNavigator />
+              {/* While the banner covers the top inset, this provider reports none. */}
+              <SafeAreaProvider>
+                <RootNavigator />
+              </SafeAreaProvider>
             </ErrorBoundary>
           </AppContext>
         ) : (

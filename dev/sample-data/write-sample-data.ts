@@ -9,7 +9,7 @@ import { selectCurrentOfficeholders } from '@/domain/officeholders/officeholder'
 import { resolveQuestion } from '@/domain/officeholders/resolve-question';
 import { createQuestionId } from '@/domain/questions/question';
 import type { TestVersion } from '@/domain/questions/test-version';
-import type { Services } from '@/services/services';
+import type { StoreServices } from '@/stores/store-context';
 import { loadStores } from '@/stores/stores';
 
 import { simulateRound, simulateStudyDay } from './simulated-user';
@@ -32,7 +32,10 @@ export interface SampleOptions {
 }
 
 /** Fills empty storage with the history of a seeded, simulated user, through the real stores. */
-export async function writeSampleData(services: Services, options: SampleOptions): Promise<void> {
+export async function writeSampleData(
+  services: StoreServices,
+  options: SampleOptions,
+): Promise<void> {
   const {
     testVersion = '2025',
     studyDayCount = 0,

@@ -19,7 +19,7 @@ test('progress, history and gaps', async ({ app, capture }) => {
   await app.tap('See all');
   await capture('progress-history');
   await app.tap('Back');
-  await app.tap(/need another round/);
+  await app.tap(/answers to practice/);
   await capture('progress-gaps');
   await app.tap('Add gaps to Study');
   await capture('progress-gaps-added');

@@ -1,13 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { BANNER_GRADIENT, colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/layout';
 
 import { Mascot, type MascotPose } from './Mascot';
 
-const NARROW_WIDTH = 360;
 const HIGHLIGHT_SCALE = 1.55;
 
 interface BannerProps {
@@ -17,7 +17,7 @@ interface BannerProps {
 }
 
 export function Banner({ pose, action, children }: BannerProps): ReactNode {
-  const mascotSize = useWindowDimensions().width < NARROW_WIDTH ? 84 : 124;
+  const mascotSize = useIsNarrow() ? 84 : 124;
 
   return (
     <LinearGradient

@@ -13,6 +13,7 @@ interface ListRowProps {
   title: string;
   titleColor?: string;
   caption?: string;
+  isLarge?: boolean;
   leading?: ReactNode;
   /** Follows the text, and moves below it when the row is too narrow. */
   badge?: ReactNode;
@@ -27,6 +28,7 @@ export function ListRow({
   title,
   titleColor,
   caption,
+  isLarge,
   leading,
   badge,
   trailing,
@@ -38,10 +40,12 @@ export function ListRow({
       {leading}
       <View style={styles.content}>
         <View style={styles.text}>
-          <AppText variant="rowTitle" color={titleColor}>
+          <AppText variant={isLarge ? 'question' : 'rowTitle'} color={titleColor}>
             {title}
           </AppText>
-          {caption !== undefined && <AppText variant="caption">{caption}</AppText>}
+          {caption !== undefined && (
+            <AppText variant={isLarge ? 'body' : 'caption'}>{caption}</AppText>
+          )}
         </View>
         {badge}
       </View>

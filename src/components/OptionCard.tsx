@@ -13,6 +13,7 @@ interface OptionCardProps {
   title: string;
   caption: string;
   leading?: ReactNode;
+  isLarge?: boolean;
   isSelected: boolean;
   onSelect: () => void;
   /** Shown below the caption. */
@@ -23,6 +24,7 @@ export function OptionCard({
   title,
   caption,
   leading,
+  isLarge,
   isSelected,
   onSelect,
   children,
@@ -42,7 +44,13 @@ export function OptionCard({
     >
       {({ pressed }) => (
         <Card variant={isSelected ? 'selected' : 'plain'} padding="rows" isPressed={pressed}>
-          <ListRow title={title} caption={caption} leading={leading} trailing={indicator} />
+          <ListRow
+            title={title}
+            caption={caption}
+            leading={leading}
+            isLarge={isLarge}
+            trailing={indicator}
+          />
           {children && <View style={styles.details}>{children}</View>}
         </Card>
       )}

@@ -1,9 +1,15 @@
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors } from '@/theme/colors';
-import { CONTENT_COLUMN, spacing } from '@/theme/layout';
+import { CONTENT_COLUMN, sizes, spacing } from '@/theme/layout';
 
 interface ScreenProps {
   /** Stays above the content. */
@@ -29,6 +35,15 @@ export function Screen({
   onResize,
   children,
 }: ScreenProps): ReactNode {
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const overflows = contentHeight > viewportHeight + spacing.md;
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setViewportHeight(nativeEvent.layout.height);
+    onResize?.();
+  }
+
   return (
     <SafeAreaView style={styles.screen} edges={isTab ? ['top', 'left', 'right'] : undefined}>
       {/* Android's edge-to-edge window is not resized for the keyboard, so it needs padding too. */}
@@ -37,7 +52,8 @@ export function Screen({
         {scrolls ? (
           <ScrollView
             ref={scrollRef}
-            onLayout={onResize}
+            onLayout={handleLayout}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >
@@ -46,7 +62,11 @@ export function Screen({
         ) : (
           <View style={styles.fixedContent}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footerBar, overflows && styles.dividedFooterBar]}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        )}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -58,5 +78,7 @@ const styles = StyleSheet.create({
   header: { ...CONTENT_COLUMN, paddingVertical: spacing.xs },
   scrollContent: { ...CONTENT_COLUMN, flexGrow: 1, gap: spacing.md, paddingBottom: spacing.md },
   fixedContent: { ...CONTENT_COLUMN, flex: 1 },
+  footerBar: { borderTopWidth: sizes.outline, borderTopColor: colors.background },
+  dividedFooterBar: { borderTopColor: colors.outline },
   footer: { ...CONTENT_COLUMN, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

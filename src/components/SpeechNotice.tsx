@@ -6,7 +6,7 @@ import { openSystemSettings } from '@/lib/open-link';
 import { Notice } from './Notice';
 import { TextButton } from './TextButton';
 
-export function MicrophoneDeniedNotice(): ReactNode {
+function MicrophoneDeniedNotice(): ReactNode {
   return (
     <Notice
       kind="warning"

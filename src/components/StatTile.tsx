@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/layout';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -14,9 +16,9 @@ interface StatTileProps {
 
 export function StatTile({ illustration, value, label }: StatTileProps): ReactNode {
   return (
-    <Card padding="small" fillsHeight>
-      <View accessible aria-label={`${label}: ${value}`}>
-        <Row gap="xs">
+    <Card padding="none" fillsHeight>
+      <View accessible aria-label={`${label}: ${value}`} style={styles.content}>
+        <Row gap="xs" justify="center" wraps>
           <Illustration name={illustration} size={26} />
           <AppText variant="heading">{value}</AppText>
         </Row>
@@ -25,3 +27,7 @@ export function StatTile({ illustration, value, label }: StatTileProps): ReactNo
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'center', paddingVertical: spacing.md },
+});

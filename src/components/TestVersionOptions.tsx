@@ -30,6 +30,7 @@ export function TestVersionOptions(): ReactNode {
             key={testVersion}
             title={`${testVersion} test`}
             caption={filingDate}
+            isLarge
             isSelected={isSelected}
             onSelect={() => updateSettings({ testVersion })}
           >

@@ -12,6 +12,7 @@ import { getFullInterviewAccess, type FullInterviewAccess } from '@/domain/billi
 import { QUICK_QUESTION_COUNT } from '@/domain/interview/interview';
 import { TEST_RULES, type TestVersion } from '@/domain/questions/test-version';
 import { useEntitlementStore } from '@/hooks/app-context';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useRequestRound } from '@/hooks/use-request-round';
 import { spacing } from '@/theme/layout';
 
@@ -44,6 +45,7 @@ function PracticeTile({
   caption,
   onPress,
 }: PracticeTileProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
 
   return (
@@ -55,11 +57,11 @@ function PracticeTile({
       {({ pressed }) => (
         <Card padding="small" isPressed={pressed} fillsHeight>
           <View style={styles.top}>
-            <Illustration name={illustration} size={40} />
+            <Illustration name={illustration} size={isNarrow ? 30 : 40} />
             <Pill {...badge} />
           </View>
           <View>
-            <AppText variant="rowTitle">{title}</AppText>
+            <AppText variant={isNarrow ? 'strong' : 'rowTitle'}>{title}</AppText>
             <AppText variant="caption">{caption}</AppText>
           </View>
         </Card>

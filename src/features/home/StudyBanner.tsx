@@ -8,9 +8,10 @@ import { Control } from '@/components/Control';
 import { InterviewDateSheet } from '@/components/InterviewDateSheet';
 import { Pill } from '@/components/Pill';
 import type { TestVersion } from '@/domain/questions/test-version';
-import { useTimeStore } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDeck } from '@/hooks/use-deck';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { useNow } from '@/hooks/use-now';
 import { colors, tones } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/layout';
 
@@ -19,7 +20,8 @@ import { getBannerContent } from './banner-content';
 export function StudyBanner({ testVersion }: { testVersion: TestVersion }): ReactNode {
   const navigation = useAppNavigation();
   const deck = useDeck(testVersion);
-  const now = useTimeStore((state) => state.now);
+  const now = useNow();
+  const isNarrow = useIsNarrow();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const { dateLabel, pose, title, caption, actionLabel, isCaughtUp } = getBannerContent(deck, now);
 
@@ -43,7 +45,7 @@ export function StudyBanner({ testVersion }: { testVersion: TestVersion }): Reac
         <AppText role="heading" variant={isCaughtUp ? 'title' : 'display'} color={colors.onPrimary}>
           {title}
         </AppText>
-        <AppText variant="listItem" color={colors.onPrimary}>
+        <AppText variant={isNarrow ? 'notice' : 'listItem'} color={colors.onPrimary}>
           {caption}
         </AppText>
       </Banner>

@@ -14,6 +14,7 @@ import { spacing } from '@/theme/layout';
 import type { RoundController } from './round-controller';
 import { SpeechPanel } from './SpeechPanel';
 import { TypingPanel } from './TypingPanel';
+import type { Draft } from './use-draft';
 
 interface StatusCardProps {
   icon: IconName;
@@ -41,11 +42,10 @@ function StatusCard({ icon, title, message, children }: StatusCardProps): ReactN
 
 interface AnswerAreaProps {
   controller: RoundController;
-  draft: string;
-  onChangeDraft: (text: string) => void;
+  draft: Draft;
 }
 
-export function AnswerArea({ controller, draft, onChangeDraft }: AnswerAreaProps): ReactNode {
+export function AnswerArea({ controller, draft }: AnswerAreaProps): ReactNode {
   const { round, dispatch } = controller;
 
   if (round.phase.name === 'paused') {
@@ -84,7 +84,7 @@ export function AnswerArea({ controller, draft, onChangeDraft }: AnswerAreaProps
   if (round.typingReason === null) {
     return <SpeechPanel controller={controller} />;
   }
-  return <TypingPanel controller={controller} draft={draft} onChangeDraft={onChangeDraft} />;
+  return <TypingPanel controller={controller} draft={draft} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { OfficerPoster } from '@/components/OfficerPoster';
-import { useIsCompact } from '@/hooks/use-is-compact';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { BANNER_GRADIENT, colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/layout';
+
+/** At the default text size. With less room Replay moves to its own line. */
+const MIN_TEXT_WIDTH = 76;
 
 interface AudioStageProps {
   isSmall: boolean;
@@ -22,16 +25,17 @@ export function AudioStage({
   hasVideoFailed,
   replayButton,
 }: AudioStageProps): ReactNode {
-  const isRow = useIsCompact() || isSmall;
-  const portraitSize = isRow ? 56 : 124;
-  const idleCaption = hasVideoFailed ? 'No video right now. Audio only.' : 'Your turn';
+  const isNarrow = useIsNarrow();
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const portraitSize = isSmall ? 56 : 124;
+  const idleCaption = hasVideoFailed ? 'No video right now. Audio only.' : 'Take your time';
 
   return (
     <LinearGradient
       colors={BANNER_GRADIENT}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.stage, isRow && styles.row]}
+      style={[styles.stage, isSmall && styles.row]}
     >
       <View style={[styles.ring, isSpeaking && styles.speakingRing]}>
         <View style={[styles.portrait, { width: portraitSize, height: portraitSize }]}>
@@ -40,11 +44,11 @@ export function AudioStage({
           </View>
         </View>
       </View>
-      <View style={isRow && styles.rowText}>
-        <AppText variant="strong" color={colors.onPrimary} isCentered={!isRow}>
-          Practice officer
+      <View style={isSmall && [styles.rowText, { flexBasis }]}>
+        <AppText variant="strong" color={colors.onPrimary} isCentered={!isSmall}>
+          {isNarrow ? 'Officer' : 'Practice officer'}
         </AppText>
-        <AppText variant="caption" color={colors.onPrimary} isCentered={!isRow}>
+        <AppText variant="caption" color={colors.onPrimary} isCentered={!isSmall}>
           {isSpeaking ? 'Speaking…' : idleCaption}
         </AppText>
       </View>
@@ -60,8 +64,8 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.banner,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap' },
-  rowText: { flexGrow: 1, flexBasis: 80 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  rowText: { flexGrow: 1 },
   ring: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.bannerHighlight },
   speakingRing: { backgroundColor: colors.hintOutline },
   portrait: { borderRadius: radius.pill, overflow: 'hidden' },

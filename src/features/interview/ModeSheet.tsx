@@ -61,6 +61,7 @@ function ModeSheet({ kind }: { kind: InterviewKind }): ReactNode {
       {kind === 'full' && access === 'free' && (
         <Notice kind="warning" message="This uses your one free full interview." />
       )}
+      <SpeechNotice {...speech} />
       <Stack gap="sm" role="radiogroup">
         {options.map(({ mode, illustration, title, caption }) => (
           <OptionCard
@@ -73,7 +74,7 @@ function ModeSheet({ kind }: { kind: InterviewKind }): ReactNode {
           />
         ))}
       </Stack>
-      <SpeechNotice {...speech} />
+
       <Stack gap="xs">
         {canSpeak && (
           <Row gap="xs" justify="center">

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { OfficerPoster } from '@/components/OfficerPoster';
+import { OfficerFrame } from '@/components/OfficerFrame';
 import { Pill } from '@/components/Pill';
 import { isAwaitingAnswer } from '@/domain/interview/round-state';
-import { colors, tones } from '@/theme/colors';
-import { radius, sizes, spacing } from '@/theme/layout';
+import { useIsCompact } from '@/hooks/use-is-compact';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
+import { tones } from '@/theme/colors';
+import { spacing } from '@/theme/layout';
 
 import { AudioStage } from './AudioStage';
 import { OfficerVideo } from './OfficerVideo';
@@ -13,8 +15,8 @@ import { ReplayButton } from './ReplayButton';
 import type { RoundController } from './round-controller';
 
 /** The video's share of the window height. It shrinks when help or typing needs the room. */
-const HEIGHT_RATIO = 0.32;
-const REDUCED_HEIGHT_RATIO = 0.25;
+const HEIGHT_RATIO = 0.38;
+const SMALL_HEIGHT_RATIO = 0.25;
 
 interface OfficerStageProps {
   controller: RoundController;
@@ -25,10 +27,11 @@ export function OfficerStage({
   controller: { round, dispatch },
   hasVideoFailed,
 }: OfficerStageProps): ReactNode {
-  const { spokenMode, phase, phaseId, turn } = round;
+  const { spokenMode, phase, phaseId, turn, helpLevel, typingReason } = round;
+  const { videoUrl } = turn.question;
   const isAsking = phase.name === 'asking';
-  const needsRoom = round.helpLevel !== 'none' || round.typingReason !== null;
-  const height = useWindowDimensions().height * (needsRoom ? REDUCED_HEIGHT_RATIO : HEIGHT_RATIO);
+  const isNarrow = useIsNarrow();
+  const isSmall = useIsCompact() || helpLevel !== 'none' || typingReason !== null;
   const replayButton = (
     <ReplayButton
       isDisabled={!isAwaitingAnswer(round)}
@@ -39,43 +42,36 @@ export function OfficerStage({
   if (spokenMode !== 'video') {
     return (
       <AudioStage
-        isSmall={needsRoom}
+        isSmall={isSmall}
         isSpeaking={isAsking}
         hasVideoFailed={hasVideoFailed}
         replayButton={replayButton}
       />
     );
   }
+
+  const video = isAsking && videoUrl !== null && (
+    <OfficerVideo
+      key={phaseId}
+      videoUrl={videoUrl}
+      onEnd={() => dispatch({ type: 'playbackEnded' })}
+      onFailure={() => dispatch({ type: 'videoFailed' })}
+    />
+  );
+
   return (
-    <View style={[styles.stage, { height }]}>
-      <OfficerPoster />
-      {isAsking && turn.question.videoUrl !== null && (
-        <OfficerVideo
-          key={phaseId}
-          videoUrl={turn.question.videoUrl}
-          onEnd={() => dispatch({ type: 'playbackEnded' })}
-          onFailure={() => dispatch({ type: 'videoFailed' })}
-        />
-      )}
-      <View style={styles.overlay}>
-        <Pill label="Practice officer" tone={tones.plain} />
+    <OfficerFrame heightRatio={isSmall ? SMALL_HEIGHT_RATIO : HEIGHT_RATIO} video={video}>
+      <View style={styles.controls}>
         {replayButton}
+        {!isNarrow && <Pill label="Practice officer" tone={tones.plain} />}
       </View>
-    </View>
+    </OfficerFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: {
-    justifyContent: 'flex-end',
-    borderWidth: sizes.outline,
-    borderRadius: radius.banner,
-    borderColor: colors.controlOutline,
-    overflow: 'hidden',
-  },
-  overlay: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  controls: {
+    flexDirection: 'row-reverse',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     gap: spacing.xs,

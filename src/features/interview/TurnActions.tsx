@@ -7,11 +7,16 @@ import { allowsHelp, isListening } from '@/domain/interview/round-state';
 import { useIsCompact } from '@/hooks/use-is-compact';
 
 import type { RoundController } from './round-controller';
+import type { Draft } from './use-draft';
 
-function GiveUpButton({ dispatch }: RoundController): ReactNode {
+function GiveUpButton({ round, dispatch }: RoundController): ReactNode {
+  // A tap just after the silence timer would otherwise give up the next question unheard.
+  const isDisabled = round.typingReason === null && round.phase.name === 'asking';
+
   return (
     <Button
       label="I don’t know"
+      isDisabled={isDisabled}
       variant="secondary"
       onPress={() => dispatch({ type: 'answerSubmitted', transcript: '' })}
     />
@@ -44,7 +49,7 @@ function SecondaryButton(controller: RoundController): ReactNode {
 
 interface TurnActionsProps {
   controller: RoundController;
-  draft: string;
+  draft: Draft;
 }
 
 export function TurnActions({ controller, draft }: TurnActionsProps): ReactNode {
@@ -70,9 +75,9 @@ export function TurnActions({ controller, draft }: TurnActionsProps): ReactNode 
         <SecondaryButton {...controller} />
         <Button
           label="Done"
-          isDisabled={draft.trim() === ''}
+          isDisabled={draft.isEmpty}
           isLoading={round.phase.name === 'grading'}
-          onPress={() => dispatch({ type: 'answerSubmitted', transcript: draft })}
+          onPress={draft.submitText}
         />
       </TileRow>
     );

@@ -1,10 +1,11 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { LookupActions } from '@/components/LookupActions';
 import { Screen } from '@/components/Screen';
 import { UnknownAnswer } from '@/components/UnknownAnswer';
+import { isListening } from '@/domain/interview/round-state';
 
 import { AnswerArea } from './AnswerArea';
 import { HelpCard } from './HelpCard';
@@ -13,6 +14,7 @@ import { QuestionPrompt } from './QuestionPrompt';
 import type { RoundController } from './round-controller';
 import { RoundHeader } from './RoundHeader';
 import { TurnActions } from './TurnActions';
+import { useDraft } from './use-draft';
 
 interface TurnViewProps {
   controller: RoundController;
@@ -21,13 +23,21 @@ interface TurnViewProps {
 
 export function TurnView({ controller, hasVideoFailed }: TurnViewProps): ReactNode {
   const { round, questions, dispatch } = controller;
-  const { turn, turnIndex } = round;
+  const { turn, turnIndex, phase, helpLevel } = round;
   const scrollRef = useRef<ScrollView>(null);
   const [isTextHidden, setIsTextHidden] = useState(false);
-  // The typed text is kept here, above the input, so that it survives a pause.
-  const [typed, setTyped] = useState({ turnIndex, text: '' });
-  const draft = typed.turnIndex === turnIndex ? typed.text : '';
+  const draft = useDraft(controller);
   const header = <RoundHeader round={round} />;
+
+  // A small screen cannot show both the officer and the transcript, so it follows whoever speaks.
+  const showsAnswerArea = isListening(round) || phase.name === 'noSpeech' || helpLevel !== 'none';
+  useEffect(() => {
+    if (showsAnswerArea || Keyboard.isVisible()) {
+      scrollRef.current?.scrollToEnd();
+    } else {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [showsAnswerArea, helpLevel, turnIndex]);
 
   function keepInputVisible(): void {
     if (Keyboard.isVisible()) {
@@ -35,7 +45,7 @@ export function TurnView({ controller, hasVideoFailed }: TurnViewProps): ReactNo
     }
   }
 
-  if (round.phase.name === 'offeringLookup') {
+  if (phase.name === 'offeringLookup') {
     return (
       <Screen
         header={header}
@@ -66,11 +76,7 @@ export function TurnView({ controller, hasVideoFailed }: TurnViewProps): ReactNo
         onToggle={() => setIsTextHidden(!isTextHidden)}
       />
       {round.helpLevel !== 'none' && <HelpCard controller={controller} />}
-      <AnswerArea
-        controller={controller}
-        draft={draft}
-        onChangeDraft={(text) => setTyped({ turnIndex, text })}
-      />
+      <AnswerArea controller={controller} draft={draft} />
     </Screen>
   );
 }

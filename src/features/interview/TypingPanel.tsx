@@ -6,48 +6,44 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
-import { MicrophoneDeniedNotice } from '@/components/SpeechNotice';
 import { TextButton } from '@/components/TextButton';
 import { MAX_TRANSCRIPT_LENGTH } from '@/domain/grading/transcript-limit';
-import { colors } from '@/theme/colors';
+import { openSystemSettings } from '@/lib/open-link';
+import { colors, tones } from '@/theme/colors';
 import { sizes, spacing } from '@/theme/layout';
 import { MAX_FONT_SCALE, textStyles } from '@/theme/typography';
 
 import type { RoundController } from './round-controller';
+import type { Draft } from './use-draft';
+
+const TYPING_BADGE = { label: 'Typing', icon: 'create' } as const;
+const DENIED_BADGE = { label: 'Microphone is off', icon: 'mic-off', tone: tones.warning } as const;
 
 interface TypingPanelProps {
   controller: RoundController;
-  draft: string;
-  onChangeDraft: (text: string) => void;
+  draft: Draft;
 }
 
 export function TypingPanel({
   controller: { round, dispatch },
   draft,
-  onChangeDraft,
 }: TypingPanelProps): ReactNode {
   const { typingReason, spokenMode } = round;
   const canSpeak =
     spokenMode !== 'typed' && (typingReason === 'userChoice' || typingReason === 'recognizerError');
-
-  function submitDraft(): void {
-    if (draft.trim() !== '') {
-      dispatch({ type: 'answerSubmitted', transcript: draft });
-    }
-  }
+  const isDenied = typingReason === 'permissionDenied';
 
   return (
     <>
-      {typingReason === 'permissionDenied' && <MicrophoneDeniedNotice />}
       {typingReason === 'recognizerError' && (
         <Notice kind="warning" message="We could not listen just now. Please type this answer." />
       )}
       <Card variant="active" padding="small" fillsHeight>
         <Row justify="space-between" wraps>
-          <Pill
-            label={typingReason === 'unavailable' ? 'Speech is not available' : 'Typing'}
-            icon="create"
-          />
+          <Pill {...(isDenied ? DENIED_BADGE : TYPING_BADGE)} />
+          {isDenied && (
+            <TextButton role="link" label="Open settings" onPress={openSystemSettings} />
+          )}
           {canSpeak && (
             <TextButton
               label="Speak instead"
@@ -59,9 +55,9 @@ export function TypingPanel({
           aria-label="Your answer"
           placeholder="Type your answer"
           placeholderTextColor={colors.optionalText}
-          value={draft}
-          onChangeText={onChangeDraft}
-          onSubmitEditing={submitDraft}
+          value={draft.text}
+          onChangeText={draft.changeText}
+          onSubmitEditing={draft.submitText}
           autoFocus={typingReason === 'userChoice'}
           maxLength={MAX_TRANSCRIPT_LENGTH}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -70,7 +66,7 @@ export function TypingPanel({
           submitBehavior="submit"
           style={styles.input}
         />
-        {draft.length >= MAX_TRANSCRIPT_LENGTH && (
+        {draft.text.length >= MAX_TRANSCRIPT_LENGTH && (
           <AppText variant="caption" color={colors.danger}>
             An answer can have up to {MAX_TRANSCRIPT_LENGTH} characters.
           </AppText>

@@ -28,12 +28,11 @@ interface AddressFormProps {
 }
 
 export function AddressForm({ form, onSubmit }: AddressFormProps): ReactNode {
-  const { fields, zipError, stateError, changeFields } = form;
+  const { fields, zipError, changeFields } = form;
   const { fontScale } = useWindowDimensions();
   const zipRef = useRef<TextInput>(null);
   const [isStateSheetOpen, setIsStateSheetOpen] = useState(false);
   const stateName = fields.state === '' ? 'Choose' : getJurisdictionName(fields.state);
-  const errorMessage = zipError ?? stateError;
 
   function openStateSheet(): void {
     Keyboard.dismiss();
@@ -81,7 +80,7 @@ export function AddressForm({ form, onSubmit }: AddressFormProps): ReactNode {
         <View style={[styles.stateField, { flexBasis: STATE_FIELD_WIDTH * fontScale }]}>
           <AppText variant="label">State or territory</AppText>
           <Control label={`State or territory: ${stateName}`} onPress={openStateSheet}>
-            <InputFrame hasError={zipError === null && stateError !== null}>
+            <InputFrame>
               <AppText variant="lead" color={fields.state === '' ? colors.caption : colors.text}>
                 {stateName}
               </AppText>
@@ -90,7 +89,7 @@ export function AddressForm({ form, onSubmit }: AddressFormProps): ReactNode {
           </Control>
         </View>
       </Row>
-      {errorMessage !== null && <Notice kind="error" message={errorMessage} />}
+      {zipError !== null && <Notice kind="error" message={zipError} />}
       {isStateSheetOpen && (
         <StateSheet
           selectedState={fields.state}

@@ -36,8 +36,9 @@ function LocalAnswerRow({ role, label, residence }: LocalAnswerRowProps): ReactN
     <View style={styles.row}>
       <View style={styles.text}>
         <AppText variant="caption">{label}</AppText>
-        {answers.map((answer) => (
+        {answers.map((answer, index) => (
           <AppText key={answer} variant="rowTitle">
+            {index > 0 && <AppText>or </AppText>}
             {answer}
           </AppText>
         ))}

@@ -13,9 +13,9 @@ export interface Address {
 export interface AddressFormController {
   fields: Address;
   zipError: string | null;
-  stateError: string | null;
+
   changeFields: (changes: Partial<Address>) => void;
-  /** Returns null, and shows the errors, when a field is invalid. */
+  /** Returns null, and shows the error, for an invalid ZIP code. `state` is empty unless chosen. */
   validateAddress: () => Address | null;
 }
 
@@ -43,16 +43,15 @@ export function useAddressForm(onChange: () => void): AddressFormController {
       showsErrors && zip === null
         ? 'A ZIP code has 5 digits. Include the 0 if yours starts with one.'
         : null,
-    stateError: showsErrors && fields.state === '' ? 'Choose your state or territory.' : null,
+
     changeFields(changes) {
       // Autofill changes several fields before the next render.
       setTypedFields((currentFields) => ({ ...currentFields, ...changes }));
       onChange();
     },
     validateAddress() {
-      const isValid = zip !== null && fields.state !== '';
-      setShowsErrors(!isValid);
-      return isValid ? { ...fields, zip } : null;
+      setShowsErrors(zip === null);
+      return zip === null ? null : { ...typedFields, zip };
     },
   };
 }

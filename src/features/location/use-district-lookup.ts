@@ -43,25 +43,28 @@ export function useDistrictLookup(): LookupController {
   );
 
   async function findResultPhase({ street, zip, state }: Address): Promise<LookupPhase> {
-    try {
-      const result = await withTimeout(
-        () => districtLookup.lookup(street, zip, state, officeholders),
-        LOOKUP_TIMEOUT_MS,
-      );
-      return getResultPhase(result, state);
-    } catch (error) {
-      recordEvent(
-        'lookupFail',
-        error instanceof TimeoutError ? 'timeout' : 'district data unavailable',
-      );
-      return { name: 'failed' };
+    const [lookupState] = state === '' ? await districtLookup.findStates(zip) : [state];
+    if (lookupState === undefined) {
+      return { name: 'notFound', zipStates: [] };
     }
+    const result = await districtLookup.lookup(street, zip, lookupState, officeholders);
+    return getResultPhase(result, lookupState);
+  }
+
+  function handleFailure(error: unknown): LookupPhase {
+    recordEvent(
+      'lookupFail',
+      error instanceof TimeoutError ? 'timeout' : 'district data unavailable',
+    );
+    return { name: 'failed' };
   }
 
   async function lookUpAddress(address: Address): Promise<void> {
     const searchingPhase: LookupPhase = { name: 'searching' };
     setPhase(searchingPhase);
-    const resultPhase = await findResultPhase(address);
+    const resultPhase = await withTimeout(() => findResultPhase(address), LOOKUP_TIMEOUT_MS).catch(
+      handleFailure,
+    );
     // An edit during the lookup changes the phase, and makes this result obsolete.
     setPhase((currentPhase) => (currentPhase === searchingPhase ? resultPhase : currentPhase));
   }

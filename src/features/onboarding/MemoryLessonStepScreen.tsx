@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -11,6 +11,8 @@ import type { ScreenProps } from '@/lib/routes';
 
 import { OnboardingStep } from './OnboardingStep';
 
+const TILE_WIDTH = 76;
+
 const GRADE_LESSONS: Record<Grade, { meaning: string; effect: string }> = {
   again: { meaning: 'I forgot it', effect: 'Comes back in 10 minutes' },
   hard: { meaning: 'I had to think hard', effect: 'Comes back soon' },
@@ -19,6 +21,8 @@ const GRADE_LESSONS: Record<Grade, { meaning: string; effect: string }> = {
 };
 
 export function MemoryLessonStepScreen({ navigation }: ScreenProps<'MemoryLessonStep'>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <OnboardingStep
       stepNumber={2}
@@ -29,7 +33,7 @@ export function MemoryLessonStepScreen({ navigation }: ScreenProps<'MemoryLesson
       {GRADES.map((grade) => (
         <Card key={grade} padding="small">
           <Row gap="md" wraps accessible>
-            <View style={styles.tile}>
+            <View style={{ width: TILE_WIDTH * fontScale }}>
               <GradeTile grade={grade} />
             </View>
             <View style={styles.lesson}>
@@ -45,6 +49,5 @@ export function MemoryLessonStepScreen({ navigation }: ScreenProps<'MemoryLesson
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: 76 },
   lesson: { flexGrow: 1, flexBasis: 170 },
 });

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Illustration } from '@/components/Illustration';
 import { ListRow } from '@/components/ListRow';
-import { OfficerPoster } from '@/components/OfficerPoster';
+import { OfficerFrame } from '@/components/OfficerFrame';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { radius } from '@/theme/layout';
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { PurchaseActions } from './PurchaseActions';
 
@@ -17,16 +16,14 @@ const POSTER_HEIGHT_RATIO = 0.25;
 
 export function UnlockOffer(): ReactNode {
   const navigation = useAppNavigation();
-  const posterHeight = useWindowDimensions().height * POSTER_HEIGHT_RATIO;
+  const isCompact = useIsCompact();
 
   return (
     <Screen
       header={<ScreenHeader onClose={() => navigation.goBack()} />}
       footer={<PurchaseActions />}
     >
-      <View style={[styles.poster, { height: posterHeight }]}>
-        <OfficerPoster />
-      </View>
+      {!isCompact && <OfficerFrame heightRatio={POSTER_HEIGHT_RATIO} />}
       <AppText role="heading" variant="title" isCentered>
         Lifetime unlock
       </AppText>
@@ -39,7 +36,7 @@ export function UnlockOffer(): ReactNode {
         <ListRow
           leading={<Illustration name="hint" />}
           title="Coaching on every answer"
-          caption="A note and an easier way to say it"
+          caption="Notes and easier wording"
         />
         <ListRow
           leading={<Illustration name="trophy" />}
@@ -53,7 +50,3 @@ export function UnlockOffer(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  poster: { borderRadius: radius.banner, overflow: 'hidden' },
-});

@@ -4,12 +4,16 @@ import Svg, { Line, Text } from 'react-native-svg';
 
 import { PASS_RATIO } from '@/domain/interview/interview';
 import { colors, tones } from '@/theme/colors';
-import { fonts } from '@/theme/typography';
 
-import { AXIS_WIDTH, CHART_HEIGHT, getScoreY } from './chart-layout';
+import {
+  AXIS_WIDTH,
+  CHART_HEIGHT,
+  CHART_LABEL_FONT,
+  formatPercent,
+  getScoreY,
+} from './chart-layout';
 
 const GRID_RATIOS = [0, 0.5, 1];
-const LABEL_FONT = { fontFamily: fonts.extraBold, fontSize: 12 };
 
 interface ChartGridProps {
   width: number;
@@ -36,9 +40,9 @@ export function ChartGrid({ width, hasPassLine }: ChartGridProps): ReactNode {
             y={getScoreY(ratio) + 4}
             textAnchor="end"
             fill={colors.caption}
-            {...LABEL_FONT}
+            {...CHART_LABEL_FONT}
           >
-            {`${ratio * 100}%`}
+            {formatPercent(ratio)}
           </Text>
         </Fragment>
       ))}

@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { Illustration } from '@/components/Illustration';
 import { ListRow } from '@/components/ListRow';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { formatCount } from '@/lib/format';
 
 import { useGaps } from './use-gaps';
 
@@ -22,12 +23,8 @@ export function GapsCard(): ReactNode {
       ) : (
         <ListRow
           leading={<Illustration name="hint" />}
-          title={
-            gapCount === 1
-              ? '1 answer needs another round'
-              : `${gapCount} answers need another round`
-          }
-          caption="From your interviews"
+          title={`${formatCount(gapCount, 'answer')} to practice`}
+          caption="Your interview gaps"
           onPress={() => navigation.navigate('Gaps')}
         />
       )}

@@ -10,7 +10,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { tones } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 
-import { AXIS_WIDTH, CHART_HEIGHT } from './chart-layout';
+import { AXIS_WIDTH, CHART_HEIGHT, formatPercent, getScoreRatio } from './chart-layout';
 import { ChartGrid } from './ChartGrid';
 import { ScoreLine } from './ScoreLine';
 
@@ -31,11 +31,11 @@ export function ScoreChart({ interviews, width }: ScoreChartProps): ReactNode {
       <View style={styles.chart}>
         <ChartGrid width={width} hasPassLine={hasPassLine} />
         <ScoreLine interviews={interviews} plotWidth={width - AXIS_WIDTH} />
-        {interviews.map(({ id, correctCount, askedCount }, index) => (
+        {interviews.map((interview, index) => (
           <Control
-            key={id}
-            label={`Score on ${dateLabels[index]}: ${Math.round((100 * correctCount) / askedCount)}%`}
-            onPress={() => navigation.navigate('Results', { interviewId: id })}
+            key={interview.id}
+            label={`Score on ${dateLabels[index]}: ${formatPercent(getScoreRatio(interview))}`}
+            onPress={() => navigation.navigate('Results', { interviewId: interview.id })}
             style={styles.column}
           >
             <AppText variant="pill" maxFontSizeMultiplier={1}>
@@ -48,7 +48,7 @@ export function ScoreChart({ interviews, width }: ScoreChartProps): ReactNode {
         <AppText variant="caption">Tap a point for details.</AppText>
         {hasPassLine && (
           <AppText variant="pill" color={tones.success.text}>
-            - - - Pass {PASS_RATIO * 100}%
+            - - - Pass {formatPercent(PASS_RATIO)}
           </AppText>
         )}
       </Row>

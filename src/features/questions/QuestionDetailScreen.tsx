@@ -15,8 +15,8 @@ import { TileRow } from '@/components/TileRow';
 import { UnknownAnswer } from '@/components/UnknownAnswer';
 import { getCalendarDate } from '@/domain/calendar/calendar-date';
 import { hasKnownAnswer, type DeckEntry } from '@/domain/scheduling/deck';
-import { useTimeStore } from '@/hooks/app-context';
 import { useDeck } from '@/hooks/use-deck';
+import { useNow } from '@/hooks/use-now';
 import { usePrefetch } from '@/hooks/use-prefetch';
 import { formatLongDate } from '@/lib/format';
 import type { ScreenProps } from '@/lib/routes';
@@ -24,7 +24,7 @@ import type { ScreenProps } from '@/lib/routes';
 import { formatDueStatus } from './format-due-status';
 
 function CardProgress({ entry }: { entry: DeckEntry }): ReactNode {
-  const now = useTimeStore((state) => state.now);
+  const now = useNow();
   const { card } = entry;
 
   return (

@@ -7,8 +7,8 @@ import { GradePill } from '@/components/GradePill';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import type { DeckEntry } from '@/domain/scheduling/deck';
-import { useTimeStore } from '@/hooks/app-context';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useNow } from '@/hooks/use-now';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 
@@ -16,7 +16,7 @@ import { formatDueStatus } from './format-due-status';
 
 export function QuestionRow({ entry }: { entry: DeckEntry }): ReactNode {
   const navigation = useAppNavigation();
-  const dueStatus = useTimeStore((state) => formatDueStatus(entry, state.now));
+  const dueStatus = formatDueStatus(entry, useNow());
   const { id: questionId, testVersion, number, text } = entry.question;
 
   return (

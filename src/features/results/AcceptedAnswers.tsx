@@ -58,11 +58,7 @@ export function AcceptedAnswers({ answer, question }: AcceptedAnswersProps): Rea
         ))}
         {question.answers.some((text) => !shownAnswers.includes(text)) && (
           <TextButton
-            label={
-              question.answers.length === 1
-                ? 'See the full answer'
-                : `See all ${question.answers.length} answers`
-            }
+            label={question.answers.length === 1 ? 'See the full answer' : 'See all answers'}
             onPress={() => setIsExpanded(true)}
           />
         )}

@@ -27,7 +27,12 @@ export function CoachingNote({ answer, question }: CoachingNoteProps): ReactNode
       <Illustration name="hint" size={26} />
       <View style={styles.content}>
         <AppText color={colors.text}>{note}</AppText>
-        {tip !== null && <AppText variant="strong">Easy to say: “{tip}”</AppText>}
+        {tip !== null && (
+          <View>
+            <AppText variant="caption">An easy way to say it</AppText>
+            <AppText variant="strong">“{tip}”</AppText>
+          </View>
+        )}
       </View>
     </View>
   );

@@ -37,7 +37,7 @@ export function AnswerFace({ question }: FaceProps): ReactNode {
 
   return (
     <>
-      <AppText role="heading" variant={isCompact ? 'subheading' : 'question'}>
+      <AppText role="heading" variant={isCompact ? 'strong' : 'question'}>
         {question.text}
       </AppText>
       <Divider />

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -14,9 +14,10 @@ import { GradePill } from '@/components/GradePill';
 import { Row } from '@/components/Row';
 import { hasKnownAnswer, type DeckEntry } from '@/domain/scheduling/deck';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { spacing } from '@/theme/layout';
+import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { AnswerFace, QuestionFace, UnknownAnswerFace } from './CardFaces';
+import { CardScroller } from './CardScroller';
 
 const HALF_FLIP_DURATION_MS = 130;
 
@@ -30,6 +31,7 @@ export function Flashcard({ entry, isRevealed }: FlashcardProps): ReactNode {
   const { question } = entry;
   const [showsAnswer, setShowsAnswer] = useState(isRevealed);
   const duration = useReducedMotion() ? 0 : HALF_FLIP_DURATION_MS;
+  const hidesTopic = useIsCompact() && showsAnswer;
   const angle = useSharedValue(0);
   const flipStyle = useAnimatedStyle(() => ({
     transform: [{ perspective: 1400 }, { rotateY: `${angle.get()}deg` }],
@@ -60,19 +62,17 @@ export function Flashcard({ entry, isRevealed }: FlashcardProps): ReactNode {
     <View collapsable={false} style={styles.filling}>
       <Animated.View style={[styles.filling, flipStyle]}>
         <Card padding="none" isLarge fillsHeight>
-          <ScrollView
-            key={String(showsAnswer)}
-            persistentScrollbar
-            contentContainerStyle={styles.content}
-          >
-            <Row justify="space-between">
-              <AppText variant="overline">
-                {question.number} · {question.topic}
-              </AppText>
-              <GradePill entry={entry} />
-            </Row>
+          <CardScroller key={String(showsAnswer)}>
+            {!hidesTopic && (
+              <Row justify="space-between">
+                <AppText variant="overline" numberOfLines={2}>
+                  {question.number} · {question.topic}
+                </AppText>
+                <GradePill entry={entry} />
+              </Row>
+            )}
             <Face question={question} />
-          </ScrollView>
+          </CardScroller>
         </Card>
       </Animated.View>
     </View>
@@ -81,5 +81,4 @@ export function Flashcard({ entry, isRevealed }: FlashcardProps): ReactNode {
 
 const styles = StyleSheet.create({
   filling: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg + 2 },
 });

@@ -10,7 +10,7 @@ import { getLocalDay } from '@/domain/calendar/local-day';
 import { getPendingDueTimes } from '@/domain/scheduling/card-due';
 import { getGradableCards, type Deck } from '@/domain/scheduling/deck';
 import { buildForecast } from '@/domain/scheduling/forecast';
-import { useTimeStore } from '@/hooks/app-context';
+import { useNow } from '@/hooks/use-now';
 import { formatCount, formatTimeUntil } from '@/lib/format';
 import { colors, tones } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
@@ -20,7 +20,7 @@ const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 72;
 
 export function ForecastCard({ deck }: { deck: Deck }): ReactNode {
-  const now = useTimeStore((state) => state.now);
+  const now = useNow();
   const forecast = buildForecast(deck, now);
   const maxDueCount = Math.max(1, ...forecast.map((day) => day.dueCount));
   const pendingDueTimes = getPendingDueTimes(getGradableCards(deck), getLocalDay(now));

@@ -15,7 +15,7 @@ import {
 import type { DeckEntry } from '@/domain/scheduling/deck';
 import { isExtraPractice, reschedulesCard } from '@/domain/scheduling/review-card';
 import { scheduleCard } from '@/domain/scheduling/schedule-card';
-import { useTimeStore } from '@/hooks/app-context';
+import { useNow } from '@/hooks/use-now';
 import { formatInterval } from '@/lib/format';
 import { GRADE_TONES } from '@/theme/colors';
 import { sizes } from '@/theme/layout';
@@ -32,7 +32,7 @@ function getDaysUntilDue(card: CardState, grade: Grade, now: number): number {
 }
 
 export function GradeButtons({ entry, onGrade }: GradeButtonsProps): ReactNode {
-  const now = useTimeStore((state) => state.now);
+  const now = useNow();
   const card = entry.card ?? createCardState(entry.question.id, now);
 
   return (
