@@ -1,4 +1,4 @@
-import { minutesInDay, minutesInHour } from 'date-fns/constants';
+import { minutesInDay, minutesInHour, monthsInYear } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
@@ -8,6 +8,7 @@ import { round } from 'es-toolkit';
 
 import type { CalendarDate } from '@/domain/calendar/calendar-date';
 
+const HOURS_IN_DAY = 24;
 const DAYS_IN_MONTH = 30;
 const DAYS_IN_YEAR = 365;
 
@@ -26,14 +27,16 @@ export function formatInterval(intervalDays: number): string {
   if (minutes < minutesInHour) {
     return `${minutes} min`;
   }
-  if (intervalDays < 1) {
-    return formatCount(Math.round(minutes / minutesInHour), 'hour');
+  const hours = Math.round(minutes / minutesInHour);
+  if (hours < HOURS_IN_DAY) {
+    return formatCount(hours, 'hour');
   }
-  if (intervalDays < DAYS_IN_MONTH) {
+  if (Math.round(intervalDays) < DAYS_IN_MONTH) {
     return formatAmount(intervalDays, 'day');
   }
-  if (intervalDays < DAYS_IN_YEAR) {
-    return formatAmount(intervalDays / DAYS_IN_MONTH, 'month');
+  const months = intervalDays / DAYS_IN_MONTH;
+  if (Math.round(months) < monthsInYear) {
+    return formatAmount(months, 'month');
   }
   return formatAmount(intervalDays / DAYS_IN_YEAR, 'year');
 }

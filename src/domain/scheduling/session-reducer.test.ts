@@ -103,6 +103,14 @@ describe('hasSessionTimedOut', () => {
 
     expect(hasSessionTimedOut(session, parseLocalTime(localTime))).toBe(expected);
   });
+
+  it('counts an undone grade as activity', () => {
+    const session = applyEvents(createGradeEvent('2025-001', parseLocalTime('2027-01-09T10:30')), {
+      type: 'gradeUndone',
+    });
+
+    expect(hasSessionTimedOut(session, parseLocalTime('2027-01-09T11:15'))).toBe(false);
+  });
 });
 
 describe('sessionRestarted', () => {

@@ -22,6 +22,8 @@ type SessionPhase =
 
 export interface SessionState {
   startedAt: number;
+  /** The start, or the latest grade even if it was undone. */
+  lastActiveAt: number;
   phase: SessionPhase;
   reviews: (Review & { previousAheadIds: string[] })[];
   /** The question ids that remain in the "Study ahead" batch. */
@@ -47,6 +49,7 @@ const IDLE_PHASE: SessionPhase = { name: 'idle' };
 export function createSession(startedAt: number, aheadIds: string[]): SessionState {
   return {
     startedAt,
+    lastActiveAt: startedAt,
     phase: IDLE_PHASE,
     reviews: [],
     aheadIds,
@@ -57,8 +60,7 @@ export function createSession(startedAt: number, aheadIds: string[]): SessionSta
 }
 
 /** Study can stay open for days in the background, so a long pause ends the session. */
-export function hasSessionTimedOut({ startedAt, reviews }: SessionState, now: number): boolean {
-  const lastActiveAt = reviews.at(-1)?.reviewedAt ?? startedAt;
+export function hasSessionTimedOut({ lastActiveAt }: SessionState, now: number): boolean {
   // The absolute value covers a clock that was set back.
   return Math.abs(now - lastActiveAt) > SESSION_TIMEOUT_MS;
 }
@@ -68,6 +70,7 @@ function addReview(state: SessionState, review: Review): SessionState {
   const showsInvitation = !state.inviteShown && reviews.length >= INVITATION_REVIEW_COUNT;
   return {
     ...state,
+    lastActiveAt: review.reviewedAt,
     phase: showsInvitation ? { name: 'invitation' } : IDLE_PHASE,
     reviews,
     aheadIds: without(state.aheadIds, review.questionId),

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { loadStores } from '@/stores/stores';
 import { createQuestion, NOW } from '@test/deck-fixtures';
-import { createFakeServices } from '@test/fake-services';
+import { createStoreServices } from '@test/store-services';
 
 import { GRADES, type Grade } from './card-state';
 import { createDeck } from './deck';
@@ -18,7 +18,7 @@ const QUESTIONS = range(1, 9).map((questionNumber) => createQuestion(questionNum
 async function createStudyModel(interviewDate: string | null) {
   let now = NOW;
   let session = createSession(now, []);
-  const { study } = await loadStores({ ...createFakeServices(), clock: { getNow: () => now } });
+  const { study } = await loadStores({ ...createStoreServices(), clock: { getNow: () => now } });
   const getDeck = () => createDeck(QUESTIONS, study.getState().cards, interviewDate);
   const getQueue = () => buildSessionQueue(getDeck(), buildStudyQueue(getDeck(), now), session);
 
