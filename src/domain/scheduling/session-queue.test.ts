@@ -36,6 +36,13 @@ describe('buildSessionQueue', () => {
     expect(listSessionNumbers(deck, { type: 'studyAheadStarted', questionIds })).toEqual([2, 1]);
   });
 
+  it('omits a "Study ahead" card whose answer became unknown', () => {
+    const deck = createTestDeck([{ card: createFutureCard(), answerStatus: 'unknown' }]);
+    const questionIds = ['2025-001'];
+
+    expect(listSessionNumbers(deck, { type: 'studyAheadStarted', questionIds })).toEqual([]);
+  });
+
   it('omits only the unknown card that was skipped', () => {
     const deck = createTestDeck([{ answerStatus: 'unknown' }, { answerStatus: 'unknown' }, UNSEEN]);
 

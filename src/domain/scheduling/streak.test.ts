@@ -17,6 +17,12 @@ describe('the streak', () => {
     expect(countStreakAfter(['2027-01-09', '2027-01-09'], '2027-01-09')).toBe(1);
   });
 
+  it('is the same array when the day is already counted, so that nothing is written', () => {
+    const streaks = addPracticeDate([], '2027-01-09');
+
+    expect(addPracticeDate(streaks, '2027-01-09')).toBe(streaks);
+  });
+
   it('lasts through the day after the last practice', () => {
     expect(countStreakAfter(['2027-01-07', '2027-01-08'], '2027-01-09')).toBe(2);
   });

@@ -72,6 +72,14 @@ describe('the final review before January 13', () => {
     expect(countDailyCards(deck, ['2027-01-09', '2027-01-09'])).toEqual([3, 0]);
   });
 
+  it("keeps the day's share while it is being graded", () => {
+    expect(listQueueNumbers(gradeQuestions(deck, [1, 2], 'good'))).toEqual([3]);
+  });
+
+  it("stays finished after studying ahead exceeds the day's share", () => {
+    expect(listQueueNumbers(gradeQuestions(deck, [1, 2, 3, 4], 'good'))).toEqual([]);
+  });
+
   it('does not change the schedule', () => {
     expect(gradeQuestions(deck, [1], 'good').entries[0].card).toMatchObject({
       intervalDays: 33,
@@ -130,6 +138,16 @@ describe('the day of the interview', () => {
 
   it('ends after those 20', () => {
     expect(listQueueNumbers(gradeQuestions(deck, range(6, 26), 'good'))).toEqual([]);
+  });
+
+  it('stays finished after studying ahead exceeds 20 cards', () => {
+    expect(listQueueNumbers(gradeQuestions(deck, range(5, 26), 'good'))).toEqual([]);
+  });
+
+  it('omits a card with no known answer', () => {
+    const unknownEntry = { card: createFutureCard(), answerStatus: 'unknown' as const };
+
+    expect(listQueueNumbers(createTestDeck([unknownEntry, UNSEEN], '2027-01-09'))).toEqual([2]);
   });
 
   it('returns a card graded Again after 10 minutes', () => {
