@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { timestampSchema } from '@/domain/calendar/calendar-date';
 
-export const DEFAULT_EASE = 2.5;
+const DEFAULT_EASE = 2.5;
 export const MIN_EASE = 1.3;
 export const MAX_EASE = 3;
 
