@@ -26,6 +26,7 @@ import type { TestVersion } from '@/domain/questions/test-version';
 import type { EntitlementState } from '../entitlement-store';
 import type { StoreContext } from '../store-context';
 import type { StudyState } from '../study-store';
+import { extendHistory } from './extend-history';
 import { loadGapIndex, writeGapIndex } from './gap-index';
 import { loadInterviewIndex, writeLastPage } from './interview-index';
 import {
@@ -77,9 +78,9 @@ export async function loadInterviewStore(
       }
       saveRecord({ interview, answers });
       saveGapIndex(indexAnswers(get().gapIndex, interview, answers));
-      const interviews = [interview, ...get().history.closed];
-      writeLastPage(database, interviews);
-      set({ history: createInterviewHistory(interviews) });
+      const history = extendHistory(get().history, interview);
+      writeLastPage(database, history.closed);
+      set({ history });
     }
 
     function setGapStatus(
