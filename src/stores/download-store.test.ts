@@ -13,7 +13,7 @@ const QUESTIONS = range(7).map((index) => ({
   videoUrl: null,
 }));
 
-function createFixture() {
+function createFakeCache() {
   const cache = {
     cachedUrls: new Set<string>(),
     requestCount: 0,
@@ -30,14 +30,16 @@ function createFixture() {
       return url;
     },
   };
-  return { cache, store: createDownloadStore(cache) };
+  return cache;
 }
 
-let { cache, store } = createFixture();
+let cache: ReturnType<typeof createFakeCache>;
+let store: ReturnType<typeof createDownloadStore>;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  ({ cache, store } = createFixture());
+  cache = createFakeCache();
+  store = createDownloadStore(cache);
 });
 
 async function runDownload(durationMs = 10 * CLIP_LATENCY_MS) {

@@ -7,7 +7,7 @@ import type { MediaCache } from '@/services/media-cache/media-cache';
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 
 /** `noSpace`: a clip was reachable but could not be stored. */
-export type DownloadStatus = 'idle' | 'downloading' | 'complete' | 'failed' | 'noSpace';
+type DownloadStatus = 'idle' | 'downloading' | 'complete' | 'failed' | 'noSpace';
 
 /** The state of "Download for offline use". */
 export interface DownloadState {
