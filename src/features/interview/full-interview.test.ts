@@ -86,6 +86,15 @@ describe('a typed answer', () => {
     expect(getControl('Done')).toBeDisabled();
   });
 
+  it('is cleared, not graded, when it asks the officer to repeat', async () => {
+    const services = await launchRound('full', 'Typed');
+
+    await typeAnswer('please repeat');
+
+    expect(await readTranscripts(services)).toEqual([]);
+    expect(screen.getByLabelText('Your answer')).toHaveDisplayValue('');
+  });
+
   it('is submitted once by two presses of the return key', async () => {
     const services = await launchRound('full', 'Typed');
     await typeText('Your answer', ' Republic ');

@@ -56,6 +56,15 @@ describe('the silence timer', () => {
     expect(screen.getByText(words)).toBeVisible();
   });
 
+  it('keeps a tap on "I don’t know" just after it from skipping the next question', async () => {
+    await sayWords(services, 'I forgot');
+    await advanceTime(2600);
+
+    await press('I don’t know');
+
+    expect(await readTranscripts(services)).toEqual(['I forgot']);
+  });
+
   it('submits once together with Done', async () => {
     await sayWords(services, 'six');
     await advanceTime(2499);
