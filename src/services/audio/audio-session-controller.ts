@@ -6,7 +6,7 @@ import type { Services } from '@/services/services';
 
 import type { PlaybackOutcome, PlaybackSpeed } from './audio-player';
 
-export const CLIP_READY_TIMEOUT_MS = 1000;
+const CLIP_READY_TIMEOUT_MS = 1000;
 /** expo-video resets the iOS audio category shortly after it stops, which would cut the microphone. */
 export const LISTENING_DELAY_MS = 300;
 
