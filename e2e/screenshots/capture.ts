@@ -1,6 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { test as appTest } from '../app-driver';
+import { findLayoutDifferences } from '../native-layout/find-layout-differences';
 
 const SETTLE_DELAY_MS = 500;
 /** Text under these elements sets its own maximum scale, which a browser cannot report. */
@@ -38,7 +39,7 @@ function scrollToEnd(page: Page) {
 
 type Capture = (name: string, options?: { scrollsToEnd: boolean }) => Promise<void>;
 
-/** `capture` writes screenshots/SIZE/NAME.png. */
+/** `capture` writes screenshots/SIZE/NAME.png, and checks that a phone would lay it out the same. */
 export const test = appTest.extend<{ capture: Capture }>({
   capture: async ({ app, page }, runTest, { project }) => {
     const sizeName = project.name.replace('screenshots-', '');
@@ -52,6 +53,7 @@ export const test = appTest.extend<{ capture: Capture }>({
       }
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.screenshot({ path: `screenshots/${sizeName}/${name}.png` });
+      expect.soft(await findLayoutDifferences(page), `native layout of ${name}`).toEqual([]);
     });
   },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes } from '@/theme/layout';
 
-export interface SurfaceColors {
+interface SurfaceColors {
   face: string;
   outline: string;
   edge: string;

@@ -10,7 +10,7 @@ import type { Address } from './use-address-form';
 
 export const LOOKUP_TIMEOUT_MS = 8000;
 
-export type LookupPhase =
+type LookupPhase =
   | { name: 'editing' | 'searching' | 'failed' }
   | { name: 'notFound'; zipStates: string[] }
   | { name: 'choosing'; state: string; candidates: DistrictMatch[] }

@@ -31,7 +31,7 @@ export function Flashcard({ entry, isRevealed }: FlashcardProps): ReactNode {
   const { question } = entry;
   const [showsAnswer, setShowsAnswer] = useState(isRevealed);
   const duration = useReducedMotion() ? 0 : HALF_FLIP_DURATION_MS;
-  const hidesTopic = useIsCompact() && showsAnswer;
+  const hidesTopic = useIsCompact() && showsAnswer && !entry.hasNewAnswer;
   const angle = useSharedValue(0);
   const flipStyle = useAnimatedStyle(() => ({
     transform: [{ perspective: 1400 }, { rotateY: `${angle.get()}deg` }],

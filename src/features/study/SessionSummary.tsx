@@ -8,7 +8,8 @@ import { Mascot } from '@/components/Mascot';
 import { Stack } from '@/components/Stack';
 import { TileRow } from '@/components/TileRow';
 import { GRADES } from '@/domain/scheduling/card-state';
-import type { Review } from '@/domain/scheduling/session-reducer';
+import type { Deck } from '@/domain/scheduling/deck';
+import type { SessionState } from '@/domain/scheduling/session-reducer';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsCompact } from '@/hooks/use-is-compact';
@@ -16,9 +17,8 @@ import { formatCount } from '@/lib/format';
 
 import { ForecastCard } from './ForecastCard';
 import { UnansweredCards } from './UnansweredCards';
-import type { StudyController } from './use-study-session';
 
-function formatEffort(reviews: Review[], startedAt: number): string {
+function formatEffort({ reviews, startedAt }: SessionState): string {
   const lastReview = reviews.at(-1);
   if (!lastReview) {
     return 'No cards are due right now.';
@@ -29,8 +29,13 @@ function formatEffort(reviews: Review[], startedAt: number): string {
   return `You studied ${formatCount(reviews.length, 'card')} in ${formatCount(Math.max(1, minutes), 'minute')}.`;
 }
 
-export function SessionSummary({ controller }: { controller: StudyController }): ReactNode {
-  const { deck, session, startedAt } = controller;
+export function SessionSummary({
+  deck,
+  session,
+}: {
+  deck: Deck;
+  session: SessionState;
+}): ReactNode {
   const { reviews } = session;
   const isCompact = useIsCompact();
   useAnnouncement('All caught up');
@@ -42,7 +47,7 @@ export function SessionSummary({ controller }: { controller: StudyController }):
         <AppText role="heading" variant="title" isCentered>
           All caught up
         </AppText>
-        <AppText isCentered>{formatEffort(reviews, startedAt)}</AppText>
+        <AppText isCentered>{formatEffort(session)}</AppText>
       </Stack>
       {reviews.length > 0 && (
         <TileRow>

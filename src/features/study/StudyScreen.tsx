@@ -47,7 +47,7 @@ export function StudyScreen({ route }: ScreenProps<'Study'>): ReactNode {
   }
   return (
     <Screen header={header} footer={<SummaryActions onStudyAhead={controller.studyAhead} />}>
-      <SessionSummary controller={controller} />
+      <SessionSummary deck={controller.deck} session={session} />
     </Screen>
   );
 }

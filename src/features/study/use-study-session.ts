@@ -12,13 +12,14 @@ import {
   type SessionState,
 } from '@/domain/scheduling/session-reducer';
 import { buildStudyAheadBatch, buildStudyQueue } from '@/domain/scheduling/study-queue';
-import { useAppContext, useSettingsStore, useStudyStore, useTimeStore } from '@/hooks/app-context';
+import { useAppContext, useSettingsStore, useStudyStore } from '@/hooks/app-context';
 import { useDeck } from '@/hooks/use-deck';
+import { useNow } from '@/hooks/use-now';
 
 export interface StudyController {
   deck: Deck;
   session: SessionState;
-  startedAt: number;
+
   /** In the `card` phase, the first entry is the card on screen. */
   queue: DeckEntry[];
   dispatch: (event: SessionEvent) => void;
@@ -45,7 +46,7 @@ function useSessionRecord({ startedAt, reviews, inviteShown }: SessionState): vo
 export function useStudySession(testVersion: TestVersion, startsAhead: boolean): StudyController {
   const { clock } = useAppContext().services;
   const deck = useDeck(testVersion);
-  const now = useTimeStore((state) => state.now);
+  const now = useNow();
   const saveGrade = useStudyStore((state) => state.gradeCard);
   const undoReview = useStudyStore((state) => state.undoReview);
   const [session, dispatch] = useReducer(reduceSession, null, () =>
@@ -66,7 +67,7 @@ export function useStudySession(testVersion: TestVersion, startsAhead: boolean):
   return {
     deck,
     session,
-    startedAt: session.startedAt,
+
     queue,
     dispatch,
     gradeCard(entry, grade) {
