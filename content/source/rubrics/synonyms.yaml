@@ -29,8 +29,9 @@ strive: fight, fighter, work, struggle, campaign, advocate, activist, activism, 
   win, give, try, ask, believe, protect
 stop: stop, end, prevent, block, halt, contain, containment, abolish, abolition, eliminate, remove,
   finish, ban, outlaw, get rid, avoid, limit, reduce, against, oppose, resist, combat, defeat, fight,
-  cancel, anti
+  cancel, anti, destroy, take away, break down
 oppose: against, oppose, stop, end, ban, block, deny, remove, abolish, take away, destroy, cancel
+harm: destroy, burn, close down, shut down, steal, stole, rob, ban, ignore, oppose, take away, ruin
 attack:
   attack, bomb, hit, strike, crash, destroy, blow/blew up, shoot, sink, torpedo, assault, invade,
   explode, knock down
@@ -57,7 +58,8 @@ officials:
   mayor, governor, lawmaker, legislator, leader, president, government, rep, council
 foreignCountry:
   france, french, spain, spanish, mexico, mexican, canada, canadian, germany, german, russia,
-  russian, china, chinese, japan, japanese, italy, italian, portugal, india, cuba, brazil, australia
+  russian, china, chinese, japan, japanese, italy, italian, portugal, india, cuba, brazil, australia,
+  africa, asia, egypt
 oneGroup: rich, wealthy, men, white, animals, dogs, king, companies, some people
 relative: wife, husband, son, daughter, brother, family, first lady
 
@@ -121,14 +123,11 @@ vietnamWar: vietnam, vietnamese, vietnam war, viet nam
 gulfWar: gulf, gulf/golf war, persian gulf/golf/war, desert storm, kuwait
 
 # Historical figures
-commonFirstName:
-  john, james, george, thomas, andrew, william, benjamin, abraham, alexander, michael, robert, david,
-  richard, samuel
 washington: washington, george washington
 jefferson: jefferson, thomas/tom jefferson
-madison: madison, james madison
-hamilton: hamilton, alexander/alex hamilton
-franklinRoosevelt: roosevelt, franklin roosevelt, franklin d/delano roosevelt, fdr, f d r
+madison: madison, james/jim madison
+hamilton: hamilton, alexander/alex/alejandro hamilton
+franklinRoosevelt: roosevelt, franklin roosevelt, franklin d/delano roosevelt, d/delano roosevelt, fdr, f d r
 
 # States
 state:
@@ -140,7 +139,9 @@ state:
   wyoming
 largeCity:
   los angeles, san francisco/diego/antonio, chicago, houston, dallas, miami, orlando, seattle,
-  philadelphia, boston, las vegas, detroit, baltimore, new orleans, portland, atlanta
+  philadelphia, boston, las vegas, detroit, baltimore, new orleans, portland, atlanta, minneapolis,
+  cleveland, cincinnati, pittsburgh, milwaukee, memphis, louisville, charlotte, saint louis, kansas
+  city, omaha, newark, buffalo, tampa, jacksonville, tucson, albuquerque, anchorage, birmingham
 month: january, february, march, april, in may, june, july, august, september, october, november, december
 
 # Federally recognized tribes and peoples beyond the printed lists

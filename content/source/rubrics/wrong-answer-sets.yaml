@@ -6,10 +6,10 @@ documents:
   $constitution: The Constitution sets up the government.
   $billOfRights: The Bill of Rights is the first ten amendments.
   articles confederation, confederation: The Articles of Confederation came before the Constitution.
-  $federalistPapers: The Federalist Papers were essays that supported the Constitution.
+  $federalistPapers: The Federalist Papers were articles that supported the Constitution.
   emancipation, emancipation proclamation: The Emancipation Proclamation freed slaves in 1863.
   mayflower, magna carta, bible, gettysburg, ten commandments, treaty paris, pledge allegiance:
-  declaration war/rights/human, state/$foreignCountry constitution:
+  declaration war/rights/human, state/$foreignCountry constitution, constitution state:
 
 offices:
   $president: The President leads the executive branch.
@@ -20,7 +20,7 @@ offices:
   secretary, cabinet, attorney general: The Cabinet advises the President.
   governor: A governor leads one state.
   mayor, king, prime minister, president $relative, first lady, president pro, police:
-  former/last/previous/ex president:
+  former/last/previous/ex president, president $foreignCountry, vice principal/chairman:
 
 branches:
   legislative, $congress, senate: The legislative branch is Congress. It makes laws.
@@ -66,9 +66,9 @@ wars:
   $worldWarTwo: The United States entered World War II in 1941.
   $koreanWar: The Korean War was from 1950 to 1953.
   $vietnamWar: The Vietnam War ended in 1975.
-  $gulfWar: The Persian Gulf War was in 1991.
+  $gulfWar: The Persian Gulf War ended in 1991.
   afghanistan, iraq war, war in iraq, war on terror: That war began after September 11, 2001.
-  cold war: The Cold War was a long rivalry with the Soviet Union, not a war of direct battles.
+  cold war: In the Cold War, the United States and the Soviet Union did not go to war with each other.
   french and indian, french/russian/industrial/mexican revolution, spanish/english civil war:
   world war 3, civil rights:
 
@@ -80,6 +80,7 @@ oceans:
 nationalFigures:
   trump, biden, obama, bush, clinton, reagan, lincoln, george washington, harris, kamala:
   vance, pence, pelosi, mccarthy, johnson, jeffries, schumer, mcconnell, rubio, musk:
+  trump junior, melania/ivanka trump, usha vance:
   roberts, clarence thomas, alito, sotomayor, kagan, gorsuch, kavanaugh, barrett, rehnquist:
 
 # Well-known names that contain a one-word answer.
@@ -87,3 +88,11 @@ unrelatedNames:
   statue liberty, liberty bell/island, united nations, south/central/latin america, country music:
   law school/firm/office, study law, mother/father/brother/sister in law, duty free, call duty:
   free food/money/house/housing/time/school/college/education/healthcare/parking/stuff/things:
+
+# A right keyword after one of these is a wrong answer: "he burned libraries".
+harmfulActions:
+  $harm:
+
+# These turn a right number into a wrong one.
+numberModifiers:
+  million, billion, and half, more/less than 4/6/9/27/100/435:

@@ -20,7 +20,7 @@ describe('createCoachingNote', () => {
     [
       '2025-065',
       'speech, religion and voting',
-      'You named two correctly. This question asks for three. Only citizens can vote, run for office, serve on a jury or have a U.S. passport.',
+      'You named two correctly. This question asks for three. Only citizens can vote in federal elections, run for federal office, or serve on a jury.',
     ],
   ])('describes %s answered with "%s"', (id, transcript, expectedNote) => {
     const question = getQuestion(id);

@@ -20,7 +20,7 @@ function describeOutcome({ requiredCount }: Question, result: GradingResult): st
     case 'empty':
       return 'You did not give an answer. A few words are enough.';
     case 'gaveUp':
-      return 'You did not remember this one yet. It is always worth a try.';
+      return 'You did not remember this answer. Next time, say your best guess.';
     case 'echo':
       return 'You repeated words from the question, but did not answer it.';
     case 'negated':

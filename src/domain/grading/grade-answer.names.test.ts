@@ -34,6 +34,32 @@ describe('gradeAnswer for a person', () => {
     },
   );
 
+  it.each([
+    ['Kurtis', 'correct'],
+    ['John Courtis', 'correct'],
+    ['John Carter', 'missing'],
+    ['Cortez', 'missing'],
+  ])('grades %s for John Curtis as %s', (transcript, verdict) => {
+    const curtis = createDynamicQuestion(
+      'senator',
+      createPerson('John Curtis', ['John'], 'Curtis'),
+    );
+
+    expect(gradeAnswer(curtis, transcript).verdict).toBe(verdict);
+  });
+
+  it.each(['JD Vance', 'jay dee vance', 'jaydee vance', 'jdvance'])(
+    'accepts the initials in %s',
+    (transcript) => {
+      const vance = createDynamicQuestion(
+        'vicePresident',
+        createPerson('J.D. Vance', ['J.D.'], 'Vance'),
+      );
+
+      expect(gradeAnswer(vance, transcript).verdict).toBe('correct');
+    },
+  );
+
   it("rejects the surname used as another person's first name", () => {
     const scott = createDynamicQuestion('senator', createPerson('Tim Scott', ['Tim'], 'Scott'));
 
@@ -64,6 +90,16 @@ describe('gradeAnswer for a capital', () => {
   ])('grades %s as %s', (transcript, verdict) => {
     expect(gradeAnswer(question, transcript).verdict).toBe(verdict);
   });
+
+  it.each([
+    ['demoyne', 'Des Moines', 'correct'],
+    ['Dover', 'Denver', 'missing'],
+    ['Minneapolis', 'Annapolis', 'missing'],
+  ])('grades %s for %s as %s', (transcript, text, verdict) => {
+    const capital = createDynamicQuestion('capital', { kind: 'term', text, acceptedForms: [text] });
+
+    expect(gradeAnswer(capital, transcript).verdict).toBe(verdict);
+  });
 });
 
 describe('gradeAnswer where the office does not exist', () => {
@@ -80,7 +116,10 @@ describe('gradeAnswer where the office does not exist', () => {
     },
   );
 
-  it.each(["I don't know", 'I have no idea', 'no'])('rejects %s', (transcript) => {
-    expect(gradeAnswer(question, transcript).verdict).toBe('missing');
-  });
+  it.each(["I don't know", 'I have no idea', "I don't have a clue", 'no', 'no governor'])(
+    'rejects %s',
+    (transcript) => {
+      expect(gradeAnswer(question, transcript).verdict).toBe('missing');
+    },
+  );
 });

@@ -6,13 +6,10 @@ import { prepareQuestion, type GradableQuestion } from './prepare-question';
 import { GIVE_UP_MARKER, HEDGES, THINKING_ALOUD } from './text/phrase-replacements';
 
 /** A partial transcript can stop inside "let me think", before normalization can remove it. */
-const getOpeningWords = once(
-  () =>
-    new Set(`${THINKING_ALOUD},${HEDGES}`.split(',').map((phrase) => phrase.trim().split(' ')[0])),
-);
+const getHesitationWords = once(() => new Set(`${THINKING_ALOUD},${HEDGES}`.split(/[\s,]+/)));
 
 function startsAnswer({ role, text }: Token): boolean {
-  return text === GIVE_UP_MARKER || (role === 'content' && !getOpeningWords().has(text));
+  return text === GIVE_UP_MARKER || (role === 'content' && !getHesitationWords().has(text));
 }
 
 /** False while `transcript` holds only fillers, thinking aloud and words of the question. */

@@ -17,29 +17,43 @@ export interface PreparedQuestion {
   lexicon: Lexicon;
   questionTerms: string[];
   rubricAnswers: RubricAnswer[];
-  dynamicAnswers: DynamicAnswer[];
+  /** The dynamic answers, or the historical people among the fixed answers. */
+  nameAnswers: DynamicAnswer[];
   /** True when a full answer lists several items or parts. */
   expectsList: boolean;
 }
 
+/** How the official answers print a person: "(Thomas) Jefferson". */
+const PERSON_PATTERN = /^\(([A-Z][a-z]+)\) ([A-Z][a-z]+)$/;
+
 const preparedQuestions = new WeakMap<GradableQuestion, PreparedQuestion>();
 
-function selectRubric({ answers, rubric, dynamicAnswers = [] }: GradableQuestion): Rubric {
+function listHistoricalPeople(answers: string[]): DynamicAnswer[] {
+  return answers.flatMap((text) => {
+    const [, firstName, surname] = PERSON_PATTERN.exec(text) ?? [];
+    return firstName && surname
+      ? [{ kind: 'person', text, firstNames: [firstName], surnames: [surname] }]
+      : [];
+  });
+}
+
+function selectRubric(question: GradableQuestion): Rubric {
+  const { answers, rubric, dynamicAnswers = [] } = question;
   if (dynamicAnswers.length > 0) {
-    return deriveDynamicRubric(dynamicAnswers, rubric);
+    return deriveDynamicRubric(question, dynamicAnswers);
   }
   return rubric && rubric.answers.length > 0 ? rubric : deriveKeywordRubric(answers);
 }
 
 function createPreparedQuestion(question: GradableQuestion): PreparedQuestion {
-  const { dynamicAnswers = [], requiredCount } = question;
+  const { answers, dynamicAnswers = [], requiredCount } = question;
   const rubric = selectRubric(question);
   return {
     rules: createRules(rubric),
     lexicon: createLexicon(question, rubric.vocabulary, dynamicAnswers),
     questionTerms: normalizeText(question.text).map(getTerm),
     rubricAnswers: rubric.answers,
-    dynamicAnswers,
+    nameAnswers: [...dynamicAnswers, ...listHistoricalPeople(answers)],
     expectsList: requiredCount > 1 || rubric.answers.some(({ part }) => part !== undefined),
   };
 }

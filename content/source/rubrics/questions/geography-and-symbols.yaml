@@ -65,6 +65,7 @@
     washington state, state washington, seattle: The state of Washington is on the West Coast.
     new york, philadelphia: That city was the capital long ago.
     $largeCity, california, texas, george washington:
+  neutral: named > george washington
 
 - questions: [2008-095, 2025-120]
   answers:
@@ -99,8 +100,12 @@
   wrongAnswers:
     colony, original states: The 13 stripes stand for the original colonies.
     president, amendment, senator, years, city, war:
+    $number:
   disqualifiers:
     13/15/40/48/49/51/52/55/60 states, 2 stars: There are 50 states, with one star for each.
+  neutral:
+    - 13 + stripes
+    - 1959, 1960
 
 - questions: [2008-098, 2025-123]
   answers:
@@ -108,7 +113,7 @@
       - star, banner + spangled, spangle, sprinkled, sparkled, spangler, strangled, tangled, spanish
       - star banner
   wrongAnswers:
-    america beautiful, god bless, this land is your land, tis thee, yankee doodle: That is a patriotic song, but not the anthem.
+    america beautiful, god bless, this land is your land, tis thee, yankee doodle: That is a song about America, but it is not the national anthem.
     stars and stripes: “The Stars and Stripes” is a name for the flag.
     pledge allegiance, spangled flag/eagle/sky:
 
@@ -124,7 +129,7 @@
     god, trust, one nation under god: “In God We Trust” is the motto today.
     all for one, one for all, liberty, freedom, justice, number one:
   disqualifiers:
-    out/from one many, one become many, one into many: It is the other way around.
+    out/from one many, one become many, one into many: Many states became one country.
 
 - questions: [2008-099]
   answers:

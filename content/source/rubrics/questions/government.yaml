@@ -51,6 +51,7 @@
     $judiciary: The courts review and explain laws.
     state legislature/congress/government/senate, states, governor: States make only state laws.
     cabinet, police, lawyers:
+    congress $foreignCountry:
 
 - questions: [2008-017, 2025-019]
   answers:
@@ -68,7 +69,7 @@
   answers:
     Writes laws:
       - $write, $create, pass, vote, approve, enact, propose, change, do + $law
-      - to legislate, lawmaking
+      - to legislate, lawmaking, rights laws
     Declares war: declare, start, authorize, decide, approve, announce, go to, vote, make + war
     federal budget:
       - budget, spending, appropriation, purse
@@ -84,6 +85,7 @@
     appoint/nominate judges, pardon: That is a power of the President.
     write books/newspapers/letters:
     license: The states give licenses.
+    bill rights:
 
 - questions: [2008-018, 2025-021]
   answers:
@@ -91,6 +93,7 @@
   neutral:
     - 2 + each/every/per state, times
     - 50 states/times, times 50
+  wrongAnswerSets: [numberModifiers]
   wrongAnswers:
     435: The House of Representatives has 435 voting members.
     50: There are 50 states, and each has two senators.
@@ -100,6 +103,7 @@
 - questions: [2008-019, 2025-022]
   answers:
     six: 6
+  wrongAnswerSets: [numberModifiers]
   wrongAnswers:
     4: Four years is the President’s term.
     2: Two years is a representative’s term.
@@ -109,6 +113,7 @@
 - questions: [2008-021, 2025-024]
   answers:
     four hundred thirty-five: 435
+  wrongAnswerSets: [numberModifiers]
   wrongAnswers:
     100: The Senate has 100 members.
     $number:
@@ -116,6 +121,7 @@
 - questions: [2008-022, 2025-025]
   answers:
     two: 2, couple years, every other year
+  wrongAnswerSets: [numberModifiers]
   wrongAnswers:
     4: Four years is the President’s term.
     6: Six years is a senator’s term.
@@ -186,7 +192,7 @@
       - $people, we, us + state, $state
       - voters, constituents
   wrongAnswers:
-    legislature, legislators, state government: State legislatures chose senators until 1913. Now citizens do.
+    legislature, legislators, state government: State lawmakers chose senators until 1913. Now citizens do.
     district: Citizens of a district elect a member of the House.
     electoral college, electors: The Electoral College elects the President.
     president, governor, congress, house, supreme court, whole/entire country, other/another state:
@@ -223,6 +229,7 @@
   disqualifiers:
     rich/richer/important/old/smart people:
     they have fewer/less people, because fewer/less people, they have smaller population: More people means more representatives.
+    because population is $fewer: More people means more representatives.
 
 - questions: [2008-026, 2025-036]
   answers:
@@ -230,6 +237,7 @@
   neutral:
     - 2 terms/times
     - 8 + total, maximum, max, up to, twice, again
+  wrongAnswerSets: [numberModifiers]
   wrongAnswers:
     6: Six years is a senator’s term.
     2: Two years is a representative’s term.
@@ -257,6 +265,7 @@
   disqualifiers:
     first/second/10/12/13/14/15/16/19/20/21/23/24/25/26/27 amendment: The 22nd Amendment sets the limit of two terms.
     make/give president/him > power, powerful:
+    so he/president/they can become/be/get/have > $tooPowerful:
 
 - questions: [2008-030, 2025-040]
   answers:
@@ -279,7 +288,7 @@
       - sign > make law
     Vetoes bills:
       - veto, veto $law, vito, beto
-      - reject, refuse, block, say no, turn down, stop, deny + $law
+      - reject, refuse, block, say no, turn down, stop, deny, cancel + $law
     Enforces laws:
       - enforce, execute, carry out, implement, apply + $law
       - make sure, ensure + $law + $obey
@@ -329,6 +338,7 @@
     $congress, senate, house, legislative, speaker: Congress is the legislative branch.
     court, judge, judicial, chief justice: The courts are the judicial branch.
     fire/police department, department store, travel agency, governor, mayor:
+    kitchen cabinet, department motor:
 
 - questions: [2008-035, 2025-047]
   answers:
@@ -337,11 +347,11 @@
       - help, assist, guide, support + president, him + decide, decision, choose, what to do, ideas, problems, run, govern, job, work
       - give, offer, share, tell, provide + opinion, ideas, information, what to do, what they think + president, him
       - help/guide/assist president
-  wrongAnswerSets: [branchDuties]
+  wrongAnswerSets: [branchDuties, harmfulActions]
   wrongAnswers:
     elect/choose/replace/impeach president, furniture, store, dishes:
   disqualifiers:
-    president advise them/cabinet: The Cabinet advises the President.
+    president advise them/cabinet, president give them/cabinet, advice from president, ask president for: The Cabinet advises the President.
     advise/advice congress/senate/court/supreme/governor/states/people/judges: The Cabinet advises the President.
     advise/advice to congress/senate/court/supreme/governor/states/people/judges: The Cabinet advises the President.
 
@@ -397,11 +407,12 @@
     $congress, senate, house, legislative: Congress is the legislative branch.
     $president, cabinet, executive, department justice, justice department, attorney general, fbi: That is in the executive branch.
     police, tennis/food/basketball court, supreme law:
+    state/county/city/local/traffic/family court: That court is not a federal court.
 
 - questions: [2008-037, 2025-051]
   answers:
     reviews laws:
-      - review, check, examine, look at/over, study, evaluate, analyze, revise, go over + $law
+      - review, check, examine, look at/over, study, evaluate, analyze, revise, go over + $law, them
       - judge $law
     explains laws:
       - explain, interpret, interpretation, clarify, explanation + $law, constitution, them
@@ -409,7 +420,7 @@
       - meaning + $law, constitution
     resolves disputes:
       - resolve, solve, settle, decide, judge, hear, fix, handle, rule on, decision + dispute, disagreement, conflict, case, argument, problem, fight, lawsuit, disagree, trial
-      - decide, say > who > right, guilty, wrong
+      - decide, say > who, someone, somebody > right, guilty, wrong, break law
     against the:
       - unconstitutional, judicial review, strike down
       - decide, check, see, say, determine, make sure, judge, tell, rule, look + $law + constitution, legal, valid, fair, okay, allowed
@@ -417,6 +428,7 @@
   wrongAnswerSets: [branchDuties]
   wrongAnswers:
     arrest, collect taxes, print money, advise/elect president, write/change constitution:
+    law school, law in school:
 
 - questions: [2008-038, 2025-052]
   answers:
@@ -429,6 +441,7 @@
   answers:
     nine: 9
   neutral: 8 + associate, chief, other
+  wrongAnswerSets: [numberModifiers]
   wrongAnswers:
     5: Five justices are a majority of the Court.
     12: Twelve is the usual size of a jury.
@@ -457,7 +470,8 @@
     $number:
   disqualifiers:
     until > president, election:
-    retire at/age > $number:
+    retire at/age/after > $number:
+    years then retire, years and then retire:
 
 - questions: [2025-056]
   answers:
@@ -472,6 +486,7 @@
       - politics, politician, party > $not > matter, change, decide, tell, force
   wrongAnswers:
     old, wise, experience, salary, money, hard to find/replace:
+    dependent:
   disqualifiers:
     loyal to, help, support, obey, follow, serve > president, party: Justices must be independent of politics.
 
@@ -490,6 +505,7 @@
   unlistedAnswers:
     Control immigration: immigration, naturalization
     Run the post office: post office, postal
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
     license, school, education, police, fire department, zoning, land use: That power belongs to the states.
     print newspaper/books:
@@ -508,10 +524,13 @@
       - land + use, used, usage, approve, decide, control
   unlistedAnswers:
     Run elections: run/hold/conduct elections
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
     money, coin, currency, war, army, military, treaty, foreign policy: That power belongs to the federal government.
     protect country/nation/border/president: That power belongs to the federal government.
     passport, visa, green card, immigration, citizenship, post office: That power belongs to the federal government.
+    start fire:
+    close > school:
 
 - questions: [2025-060]
   answers:
@@ -529,6 +548,6 @@
   wrongAnswers:
     speech, religion, $bearArms, vote, slavery, trial: That is in another amendment.
   disqualifiers:
-    $not > states > belong, go, is for, stay > federal, president, congress: It is the other way around.
+    $not > states > belong, go, is for, stay > federal, president, congress: The states or the people keep the other powers.
     all power > federal, president, congress:
     belong/go to president/congress/king/military/courts/supreme:

@@ -29,7 +29,7 @@
     Native Americans: native, native american, indigenous, first nations/people/americans, tribe, aboriginal, cherokee, navajo, sioux, apache, iroquois
   wrongAnswers:
     pilgrim, colonist, british, english, spanish, french, columbus, viking, settler, puritan: They came from Europe.
-    african, african american, slave: Africans were brought later.
+    african, african american, slave: Africans were brought here after the Europeans arrived.
     mexican, chinese, cowboy, indians from india, native english:
 
 - questions: [2008-060, 2025-075]
@@ -85,9 +85,7 @@
   answers:
     Jefferson: $jefferson
   wrongAnswerSets: [presidents]
-  wrongAnswers:
-    $commonFirstName jefferson:
-  neutral: help, with > adams, franklin
+  neutral: help > adams, franklin, adams and franklin, franklin and adams
 
 - questions: [2008-063, 2025-079]
   answers:
@@ -96,6 +94,7 @@
     1787: The Constitution was written in 1787.
     $number:
     $month:
+  neutral: 13 colonies/states
 
 - questions: [2025-080]
   answers:
@@ -170,8 +169,6 @@
     Jay: jay, john jay/j
     Publius: publius
   wrongAnswerSets: [presidents]
-  wrongAnswers:
-    $commonFirstName madison/hamilton/jay:
 
 - questions: [2025-084]
   answers:
@@ -199,16 +196,17 @@
     Inventor: inventor, invent, electricity, lightning, bifocal, stove, kite, scientist
   unlistedAnswers:
     Founding Father: founding father
+  wrongAnswerSets: [harmfulActions]
   disqualifiers:
-    president: Benjamin Franklin was never President.
-    bulb, lightbulb, telephone, airplane, car, internet, computer, television: Someone else invented that.
+    president: Benjamin Franklin was never President of the United States.
+    bulb, lightbulb, telephone, airplane, car, internet, computer, television, radio: Someone else invented that.
+  wrongAnswers:
+    close > library, post office:
 
 - questions: [2008-069, 2008-070]
   answers:
     Washington: $washington
   wrongAnswerSets: [presidents]
-  wrongAnswers:
-    $commonFirstName washington:
 
 - questions: [2025-086]
   answers:
@@ -227,7 +225,7 @@
     father constitution: James Madison is the “Father of the Constitution.”
     postmaster general, attorney general, vice president, first secretary:
   disqualifiers:
-    civil war, world war, 1812, free slaves: That was after Washington’s time.
+    civil war, world war, vietnam, korea, 1812, free slaves: That was after Washington’s time.
     second/3/4/16 president: Washington was the first President.
     general/lead/commander british/confederate/union:
 
@@ -248,10 +246,13 @@
       - virginia statute/statue
   unlistedAnswers:
     Founding Father: founding father
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
-    write/father constitution, $federalistPapers: That was James Madison.
+    write/father constitution: James Madison is the “Father of the Constitution.”
+    $federalistPapers: Hamilton, Madison, and Jay wrote the Federalist Papers.
     treasury: Alexander Hamilton was the first Secretary of the Treasury.
     free slaves, declaration war:
+    sell louisiana:
   disqualifiers:
     first/second/4/5/16 president: Jefferson was the third President.
     harvard, yale, alaska, university pennsylvania/texas/california/maryland:
@@ -265,6 +266,7 @@
   unlistedAnswers:
     Wrote the Bill of Rights: $billOfRights
     Founding Father: founding father
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
     father country/nation: George Washington is the “Father of Our Country.”
     $declaration: Thomas Jefferson wrote the Declaration of Independence.
@@ -281,8 +283,9 @@
     Continental Congress: continental congress
   unlistedAnswers:
     Founding Father: founding father
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
     secretary state, $declaration: That was Thomas Jefferson.
-    anti federalist, anti federalist papers, world bank, rob bank, first president:
+    anti federalist, anti federalist papers, world bank, close bank, first president:
   disqualifiers:
     was president, was first/second/3/4/5 president: Alexander Hamilton was never President.

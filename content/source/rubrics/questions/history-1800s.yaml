@@ -80,14 +80,17 @@
     Civil War: lead, leader, president, win, guide, charge, commander, run, end + civil war
     16th president: 16 + president
     Gettysburg Address: gettysburg
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
     $declaration, louisiana: That was Thomas Jefferson.
     write constitution, father country, soviet/labor/european union:
+    lose > gettysburg, civil war:
   disqualifiers:
     first/second/3/4/6/14/15/17/18/60 president: Lincoln was the 16th President.
     lead/president south/confederacy/confederate: Lincoln led the Union, the North.
     world war, $revolution, 1812: Lincoln led the country during the Civil War.
     start/support/keep/own/sell/buy slavery/slaves, fight for slavery:
+    slaves in $foreignCountry:
 
 - questions: [2008-076, 2025-095]
   answers:
@@ -102,7 +105,7 @@
     from $britain, independence, colonies: That was the Declaration of Independence.
     vote:
   disqualifiers:
-    in north/northern/africa/canada/mexico/england/europe: It freed slaves in the Southern states.
+    in north/northern/africa/canada/mexico/england/europe: It freed slaves in most Southern states.
     start/allow/legalize/keep slavery, slavery legal, slave owners:
 
 - questions: [2025-097]
@@ -140,6 +143,7 @@
       - $civilRights
       - $strive + equality
       - against, end, abolish > slavery
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
     flag: Betsy Ross is known for sewing a flag.
     nurse, red cross, underground railroad, bus:
@@ -156,6 +160,6 @@
     Mott: mott, lucretia, lucretia mott
     Stone: stone, lucy stone
   wrongAnswers:
-    rosa parks, eleanor, roosevelt, clinton, obama, harris, ginsburg, steinem, earhart, luther king: That person became known after the 1800s.
+    rosa parks, eleanor, roosevelt, clinton, obama, harris, ginsburg, steinem, earhart, luther king: That person did not lead this movement in the 1800s.
     betsy ross, washington, abigail adams, lincoln, pocahontas, sacagawea:
     marc/mark anthony, sharon/emma/oliver stone:

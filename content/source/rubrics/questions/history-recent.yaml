@@ -11,8 +11,6 @@
   answers:
     Wilson: wilson, woodrow wilson
   wrongAnswerSets: [presidents]
-  wrongAnswers:
-    $commonFirstName wilson:
 
 - questions: [2025-101]
   answers:
@@ -71,8 +69,6 @@
   answers:
     Roosevelt: $franklinRoosevelt
   wrongAnswerSets: [presidents]
-  wrongAnswers:
-    $commonFirstName roosevelt:
 
 - questions: [2008-081]
   answers:
@@ -117,6 +113,7 @@
     Korean War: president, end, stop, finish + $koreanWar
     34th president: 34 + president
     Highway: highway, interstate, freeway, roads, expressway
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
     attorney/postmaster/surgeon general, new deal, moon, free slaves:
   disqualifiers:
@@ -138,9 +135,11 @@
     Communism: $communism
     Nuclear war: nuclear, atomic, nukes, atom/hydrogen bomb, missile, arms race
   wrongAnswers:
-    weather, winter, snow, ice, climate, freezing: It was called “cold” because the two sides never fought each other directly.
+    weather, winter, snow, ice, climate, freezing: It was called “cold” because the two sides did not go to war with each other.
     capitalism: Capitalism is the system of the United States.
     terrorism, terrorist, slavery, fascism, nazi, immigration, racism:
+  disqualifiers:
+    we/america want to spread, support/promote $communism: The United States wanted to stop communism.
 
 - questions: [2025-110, 2025-111]
   answers:
@@ -173,6 +172,7 @@
       - $stop, $not > treat, judge, separate + $blackAmericans
       - equal rights, desegregate, integrate
   neutral: civil rights movement
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
     slavery, free slaves: Slavery ended about 100 years earlier, after the Civil War.
     woman: That was the women’s rights movement.
@@ -195,12 +195,13 @@
       - $not > judge + color, skin, race
       - judge, content + character
       - have dream, dream speech, march on washington, bus boycott
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
     free slaves, end slavery, civil war: That was in Abraham Lincoln’s time, about 100 years earlier.
     woman/gun/animal/states rights, reformation, protestant:
   disqualifiers:
     only + $oneGroup: He worked for equality for all Americans.
-    president: Martin Luther King, Jr. was never President.
+    was/become president, first/black/america/us president: Martin Luther King, Jr. was never President.
     $oppose civil/equal, for/support/keep $racism: He fought for civil rights and equality.
 
 - questions: [2025-114]
@@ -233,7 +234,7 @@
     pearl harbor, japan, japanese: Japan attacked Pearl Harbor in 1941.
     russia/russian/germany/german/china/soviet/mexico attack/bomb, accident:
     america/us/we attack/invade iraq/afghanistan/terrorists:
-    attack france/london/england/canada/paris/mexico/spain/chicago/california/los:
+    attack $foreignCountry/london/england/paris/chicago/california/los/another:
 
 - questions: [2025-116]
   answers:
@@ -277,7 +278,7 @@
   unlistedAnswers:
     Another federally recognized tribe: $otherTribe
   wrongAnswers:
-    aztec, maya, mayan, inca, olmec: That people lived in Mexico, Central America or South America.
+    aztec, maya, mayan, inca, olmec: That group is from Mexico, Central America, or South America.
     zulu, maori, viking, pilgrim, amish, hindu, punjabi, sikh, north/south dakota:
 
 - questions: [2025-118]

@@ -12,6 +12,7 @@
     republican, republican/democratic party: That is a political party.
     capitalism: Capitalism is the economic system.
     $communism, socialist, parliamentary, oligarchy, theocracy, communist/socialist/banana republic:
+    dominican/czech/islamic republic, republic $foreignCountry:
 
 - questions: [2008-001, 2025-002]
   answers:
@@ -120,7 +121,7 @@
       - $americans > from government
     rights of people living: $rights + $people > live, here, in america
   neutral: $billOfRights
-  wrongAnswerSets: [unrelatedNames]
+  wrongAnswerSets: [unrelatedNames, harmfulActions]
   wrongAnswers:
     border, money, economy, environment, land:
   disqualifiers:
@@ -148,6 +149,7 @@
   neutral:
     - first 10
     - 10 + $billOfRights
+  wrongAnswerSets: [numberModifiers]
   wrongAnswers:
     10: The first ten amendments are only the Bill of Rights.
     $number:
@@ -167,7 +169,7 @@
   wrongAnswers:
     set up government, create government: The Constitution set up the government.
   disqualifiers:
-    from $foreignCountry: The colonies belonged to Great Britain.
+    from $foreignCountry, independence for $foreignCountry, independence from america/us: The colonies belonged to Great Britain.
     slave, slavery: The Emancipation Proclamation freed slaves, in 1863.
     freedom speech/religion/press: That freedom is in the First Amendment.
 
@@ -263,7 +265,7 @@
     capitalis: capitalism, capitalist, capitalistic, capitalismo, capital economy/system
     market: market, free market/enterprise/economy, private enterprise/business/ownership, supply and demand
   wrongAnswers:
-    $communism, socialist: In that system the government controls most businesses.
+    $communism, socialist: In that system, the government controls most businesses.
     command/planned/controlled economy, feudal, feudalism, barter, stock/black market:
     democracy, republic: That is a form of government.
 
@@ -283,12 +285,13 @@
     Government must:
       - government + $obey, under, accountable, apply + law, rules
       - government > $not > break, ignore > law
-    No one is above: $not > above, over, higher, bigger, beyond, exempt, outside, top, more important/powerful, stronger, better > law, it
+    No one is above: $not > above, over, higher, bigger, beyond, up, exempt, outside, top, more important/powerful, stronger, better > law, it
   disqualifiers:
     only > $people, poor, immigrants, some, $leaders: The law applies to everyone.
     except, but not > $leaders, government, rich: Leaders must obey the law too.
     $leaders, government, rich > not have/need to, not follow/obey, can ignore/break, is above: Leaders must obey the law too.
     follow/obey president/king/leader/ruler:
+    some people > $must: The law applies to everyone.
 
 - questions: [2025-014]
   answers:

@@ -5,7 +5,7 @@
         Democratic: democratic, dems, democrata
         Republican: republican, gop, republicano, republic party
   wrongAnswers:
-    libertarian, green, independent, socialist, communist, labor, federalist, whig: You named a party that is not a major party today.
+    libertarian, green, independent, socialist, communist, labor, federalist, whig: That is not one of the two major parties today.
     senate, house: The Senate and the House are the two parts of Congress.
 
 - questions: [2008-048, 2025-063]
@@ -29,15 +29,16 @@
   disqualifiers:
     16, 17, 20, 21, 25, 35, 15/19 years: The voting age is eighteen.
     under/below 18, younger than 18, 18 and/or younger/under > can vote: The voting age is eighteen.
-    only > men, male, women, white, rich, owners: Any citizen eighteen or older can vote.
+    only > men, male, women, white, rich, owners: Men and women of every race can vote.
     $must > pay: You do not have to pay to vote.
-    green card, resident, noncitizen, non citizen, immigrant, children, tourist > can vote: Only adult citizens can vote.
+    green card, resident, noncitizen, non citizen, immigrant, children, tourist > can vote: Only adult citizens can vote in federal elections.
     women/black can not vote, one race, white race/men only:
 
 - questions: [2008-049]
   answers:
     jury: jury, juror
     vote: vote, election, ballot, choose president/leaders
+  wrongAnswerSets: [harmfulActions]
   wrongAnswers:
     tax, obey/follow law, selective service: That duty is not only for citizens.
     $military, school, work:
@@ -50,7 +51,7 @@
     Serve on a jury: jury
     Have a U.S. passport: passport
   wrongAnswers:
-    speech, religion, assembly, expression, press, petition, $bearArms: Everyone who lives here has that right.
+    speech, religion, assembly, expression, press, petition, $bearArms: That right is not only for citizens.
     tax, work, drive, school, property, business:
 
 - questions: [2025-064]
@@ -61,6 +62,8 @@
     everyone/anyone/anybody living, everyone/anyone/anybody who lives: Only citizens can do these things.
     native/south/latin americans, american indians:
     citizens any/other/another country, $foreignCountry citizens, citizens $foreignCountry:
+  disqualifiers:
+    citizens and/or resident/immigrant/noncitizen/non/permanent/legal/green: Only citizens can do these things.
 
 - questions: [2008-051, 2025-065]
   answers:
@@ -75,8 +78,8 @@
   unlistedAnswers:
     Freedom of the press: press
   wrongAnswers:
-    vote, $runForOffice, jury, passport: Only citizens can vote, run for office, serve on a jury or have a U.S. passport.
-    drive, job, health care, healthcare, housing, tax, free money/food/house:
+    vote, $runForOffice, jury: Only citizens can vote in federal elections, run for federal office, or serve on a jury.
+    passport, drive, job, health care, healthcare, housing, tax, free money/food/house:
 
 - questions: [2008-052, 2025-066]
   answers:
@@ -86,12 +89,12 @@
   wrongAnswers:
     president, president america/us/country, congress, government, party, $military, king: The Pledge is to the country, not to its leaders.
     constitution: New citizens promise to defend the Constitution in the Oath, not the Pledge.
-    state flag, flag state, home/old/birth/native/other country, $foreignCountry, church:
+    state/confederate/white flag, flag state, home/old/birth/native/other country, $foreignCountry, church:
 
 - questions: [2008-053, 2025-067]
   answers:
     give up loyalty:
-      - give up, renounce, leave, abandon, forget, stop, drop, end, quit, cut, reject, let go, $not > loyalty, loyal, allegiance, faithful + other, old, former, foreign, another, home, previous, first, birth, native, original, before
+      - give up, renounce, leave, abandon, forget, stop, drop, end, quit, cut, reject, refuse, break, let go, $not > loyalty, loyal, allegiance, faithful + other, old, former, foreign, another, home, previous, first, birth, native, original, before
       - give up, renounce, abandon > other/old/former/foreign/home/previous/first/birth/native country
       - give up, renounce > loyalty, allegiance
     defend the: $protect, support, $obey, fight for + constitution
@@ -120,8 +123,9 @@
       - under/below 18, younger/less than 18 + $not
   wrongAnswers:
     21: The voting age was lowered from twenty-one in 1971.
-    35: Thirty-five is the age to become President.
-    $number, under/below 18, younger/less than 18, 18 and/or younger/under:
+    35: A President must be at least thirty-five years old.
+    $number, under/below 18, younger/less than 18, 18 and/or younger/under, 18 months:
+  neutral: 35 + be/become president, run
 
 - questions: [2025-068]
   answers:
@@ -162,7 +166,7 @@
   unlistedAnswers:
     Serve on a jury: jury
   wrongAnswers:
-    tax, obey/follow law: Paying taxes and obeying the law are duties, not ways to take part.
+    tax, obey/follow law: That is a duty. This question asks for things that people choose to do.
     read/buy newspaper, watch tv/television/news, shopping, birthday party, go to party, gym, drive:
 
 - questions: [2025-070]
@@ -180,13 +184,16 @@
   unlistedAnswers:
     Serve on a jury: jury
     Volunteer: volunteer, community service
+  wrongAnswerSets: [harmfulActions]
   disqualifiers:
-    avoid, evade, cheat, break > tax, law:
+    avoid, evade, cheat, break, refuse > tax, law:
     foreign/another/other army/military/government/country:
+  wrongAnswers:
+    attack/leave $military, run from:
 
 - questions: [2025-071]
   answers:
-    Required by law: law, legal, legally, illegal, mandatory, required, because we/you/they have to, because we/you/they must, obligatory, compulsory
+    Required by law: law, legal, legally, illegal, mandatory, required, because we/you/they have to, because we/you/they must, obligatory, compulsory, jail, prison, punish, penalty
     fund the federal:
       - fund, finance, support, money, run, pay for, operate, function, work, need, help + government, country, nation
       - roads, schools, military, army, services, programs, highways, defense, social security, medicare, infrastructure, hospitals, bridges
@@ -198,6 +205,7 @@
   disqualifiers:
     optional, voluntary, president rich:
     first/second/10/13/14/15/19/22 amendment: The 16th Amendment allows the income tax.
+    illegal to pay, against law to pay, pay taxes is illegal:
 
 - questions: [2008-056]
   answers:
@@ -205,6 +213,7 @@
   wrongAnswers:
     $month:
     $number, april 1/first:
+  neutral: 2025/2026/2027/2028/2029/2030
 
 - questions: [2008-057]
   answers:
@@ -218,7 +227,7 @@
 
 - questions: [2025-072]
   answers:
-    Required by law: law, legal, legally, illegal, mandatory, required, because we/you/they have to, because we/you/they must, obligatory, compulsory, crime
+    Required by law: law, legal, legally, illegal, mandatory, required, because we/you/they have to, because we/you/they must, obligatory, compulsory, jail, prison, punish, penalty, crime
     Civic duty: duty, responsibility, obligation, good citizen, do part
     draft fair:
       - fair, fairly, fairness, equal, same chance
@@ -228,3 +237,4 @@
     vote, license, passport, money, paid, insurance, social security, free college, jury duty:
   disqualifiers:
     optional, voluntary, unfair:
+    illegal to register, against law to register:

@@ -5,6 +5,7 @@ import { findMentions, type Mentions } from './find-mentions';
 import type { Match } from './match';
 import { findNegators, isNegated } from './negation';
 import { findCorrections, isRetracted, isRetractedItem } from './self-correction';
+import { findSideStatementSubject } from './side-statements';
 import type { Token } from './tokenize-transcript';
 import type { PreparedQuestion } from '../prepare-question';
 
@@ -32,12 +33,18 @@ export function collectEvidence(question: PreparedQuestion, tokens: Token[]): Ev
       : isRetracted(match, corrections),
   );
   const [negatedAnswers, answers] = partition(keptAnswers, isDenied);
+  const describesOtherSubject = (match: Match): boolean => {
+    const subject = findSideStatementSubject(match, answers, tokens);
+    return subject.length > 0 && subject.every(({ index }) => index < match.first);
+  };
   return {
     answers,
     wrongAnswers: mentions.wrongAnswers.filter(
       (match) => isAsserted(match) && isCompetingGuess(match, { tokens, answers, matches }),
     ),
-    disqualifiers: mentions.disqualifiers.filter(isAsserted),
+    disqualifiers: mentions.disqualifiers.filter(
+      (match) => isAsserted(match) && !describesOtherSubject(match),
+    ),
     hasNegatedAnswer: negatedAnswers.length > 0,
     hasRetractedAnswer: retractedAnswers.length > 0,
   };

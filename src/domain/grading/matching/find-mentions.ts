@@ -34,10 +34,7 @@ function restatesAnswer(wrong: Match, answers: Match[]): boolean {
 }
 
 /** Where a right and a wrong phrase overlap, the longer wins; the right one wins a tie. */
-export function findMentions(
-  { rules, dynamicAnswers }: PreparedQuestion,
-  tokens: Token[],
-): Mentions {
+export function findMentions({ rules, nameAnswers }: PreparedQuestion, tokens: Token[]): Mentions {
   const findMatches = createMatcher(tokens);
   const neutral = findMatches(rules.neutral);
   const isRelevant = (match: Match): boolean =>
@@ -48,7 +45,7 @@ export function findMentions(
   const answers = findMatches(rules.answers).filter(isRelevant);
   const wrongAnswers = [
     ...findMatches(rules.wrongAnswers),
-    ...findWrongNames(dynamicAnswers, { tokens, matches: answers }),
+    ...findWrongNames(nameAnswers, { tokens, matches: answers }),
   ].filter((match) => isRelevant(match) && !restatesAnswer(match, answers));
   return {
     answers: answers.filter(

@@ -9,7 +9,7 @@ import { MAX_TRANSCRIPT_LENGTH } from '../transcript-limit';
 
 /** This many consecutive words of the question are an echo; fewer can be part of an answer. */
 const MIN_ECHO_LENGTH = 3;
-const COPULAS = ['it', 'is', 'was'];
+const WORDS_BEFORE_REASON = ['it', 'is', 'was'];
 const MARKERS = [CORRECTION_MARKER, REPHRASE_MARKER, GIVE_UP_MARKER];
 
 export interface Token extends Word {
@@ -43,7 +43,7 @@ function startsClause({ text, followsPunctuation }: Word, previousText: string):
   // "Not because of taxes" and "I don't think it's because of taxes" are negated as a whole.
   const continuesClause =
     previousText === 'not' ||
-    (text === 'because' && COPULAS.includes(previousText)) ||
+    (text === 'because' && WORDS_BEFORE_REASON.includes(previousText)) ||
     CONJUNCTIONS.has(previousText);
   return followsPunctuation || (isOpeningWord && !continuesClause);
 }

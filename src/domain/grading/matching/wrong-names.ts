@@ -5,7 +5,7 @@ import type { DynamicAnswer } from '@/domain/questions/resolved-question';
 
 import { createMatch, isTokenMatched, type AnswerMatch, type WrongMatch } from './match';
 import type { Token } from './tokenize-transcript';
-import { isEnglishWord } from '../spelling/classify-word';
+import { isCommonName, isEnglishWord } from '../spelling/classify-word';
 import { isFirstNameVariant } from '../spelling/is-first-name-variant';
 import { normalizeText } from '../text/normalize-words';
 import { createWordSet } from '../text/word-classes';
@@ -15,14 +15,17 @@ const TITLES = createWordSet(`
   commissioner gov republican democrat america
 `);
 
-const NAMES_IN_DICTIONARY = createWordSet(`
+/** English words that are more likely a name when they stand beside one. */
+const ENGLISH_WORD_NAMES = createWordSet(`
   bill bob chip chuck don drew frank grace grant jack john mark mike nick pat ray rich rob sue black
   brown gray green smith white young
 `);
 
 const WRONG_FIRST_NAME = { explanation: 'The last name is right, but the first name is not.' };
 
-const getPlaceWords = once(() => new Set(JURISDICTIONS.flatMap(({ name }) => normalizeText(name))));
+const getJurisdictionWords = once(
+  () => new Set(JURISDICTIONS.flatMap(({ name }) => normalizeText(name))),
+);
 
 interface NameContext {
   tokens: Token[];
@@ -34,27 +37,29 @@ function isUnmatchedName(token: Token | undefined, { matches }: NameContext): to
     return false;
   }
   const { text } = token;
-  const isOrdinaryWord = isEnglishWord(text) || TITLES.has(text) || getPlaceWords().has(text);
-  return !isOrdinaryWord || NAMES_IN_DICTIONARY.has(text);
+  const isOrdinaryWord =
+    isEnglishWord(text) || TITLES.has(text) || getJurisdictionWords().has(text);
+  return !isOrdinaryWord || ENGLISH_WORD_NAMES.has(text);
 }
 
 /** Finds the right surname in another person's name: "Julia Roberts", "Scott Peters". */
 function findOtherPerson(
   match: AnswerMatch,
-  ownNames: string[],
+  acceptedNames: string[],
   context: NameContext,
 ): WrongMatch[] {
   const { tokens } = context;
   const previous = tokens[match.first - 1];
   const next = tokens[match.last + 1];
-  const isOtherName = (token: Token | undefined): boolean =>
+  const isOtherName = (token: Token | undefined): token is Token =>
     isUnmatchedName(token, context) &&
-    !ownNames.some((name) => isFirstNameVariant(token.text, name));
+    isCommonName(token.text) &&
+    !acceptedNames.some((name) => isFirstNameVariant(token.text, name));
 
   if (isOtherName(previous) && !tokens[match.first]?.followsPunctuation) {
     return [createMatch(WRONG_FIRST_NAME, [{ first: match.first - 1, last: match.last }], tokens)];
   }
-  if (isOtherName(next) && !next?.followsPunctuation) {
+  if (isOtherName(next) && !next.followsPunctuation) {
     return [createMatch({}, [{ first: match.first, last: match.last + 1 }], tokens)];
   }
   return [];
@@ -64,15 +69,16 @@ function findOtherPeople(answer: DynamicAnswer, context: NameContext): WrongMatc
   if (answer.kind !== 'person') {
     return [];
   }
-  const firstNames = answer.firstNames.flatMap(normalizeText);
-  const ownMatches = context.matches.filter(({ meaning }) => meaning.text === answer.text);
-  const hasFullName = ownMatches.some(
-    ({ tokens }) => tokens.length > 1 && firstNames.includes(tokens[0]?.text ?? ''),
+  const surnames = answer.surnames.flatMap(normalizeText);
+  const personMatches = context.matches.filter(({ meaning }) => meaning.text === answer.text);
+  // A match that starts before the surname starts with an accepted first name.
+  const hasFullName = personMatches.some(
+    ({ tokens }) => tokens.length > 1 && !surnames.includes(tokens[0]?.text ?? ''),
   );
-  const ownNames = [...firstNames, ...normalizeText(answer.text)];
+  const acceptedNames = [...answer.firstNames, answer.text].flatMap(normalizeText);
   return hasFullName
     ? []
-    : ownMatches.flatMap((match) => findOtherPerson(match, ownNames, context));
+    : personMatches.flatMap((match) => findOtherPerson(match, acceptedNames, context));
 }
 
 /** No rubric can list every wrong name, so any other name beside "or" counts as a guess. */
@@ -84,14 +90,11 @@ function findAlternativeNames(context: NameContext): WrongMatch[] {
     .map(({ index }) => createMatch({}, [{ first: index, last: index }], tokens));
 }
 
-/** Finds the wrong answers to a dynamic question that depend on today's names. */
-export function findWrongNames(
-  dynamicAnswers: DynamicAnswer[],
-  context: NameContext,
-): WrongMatch[] {
-  if (dynamicAnswers.length === 0) {
+/** Finds the wrong answers that no rubric lists, for a question that asks for a name. */
+export function findWrongNames(nameAnswers: DynamicAnswer[], context: NameContext): WrongMatch[] {
+  if (nameAnswers.length === 0) {
     return [];
   }
-  const otherPeople = dynamicAnswers.flatMap((answer) => findOtherPeople(answer, context));
+  const otherPeople = nameAnswers.flatMap((answer) => findOtherPeople(answer, context));
   return [...otherPeople, ...findAlternativeNames(context)];
 }

@@ -1,47 +1,27 @@
 import { uniq } from 'es-toolkit';
 
 import { removeOptionalWords } from '@/domain/questions/answer-text';
+import type { DynamicKind, Question } from '@/domain/questions/question';
 import type { DynamicAnswer } from '@/domain/questions/resolved-question';
 
 import { compileRubric, normalizePhrase } from './compile-rubric';
+import { listNameForms } from './name-forms';
 import { ANY_NUMBER } from './pattern-syntax';
 import type { Rubric, RubricAnswer, WrongFact } from '../rubric';
 import { normalizeText } from '../text/normalize-words';
-import { createWordSet, isFunctionWord } from '../text/word-classes';
-
-const NO_OFFICE_PATTERNS = [
-  'none, nobody',
-  'no, not, without > senator, governor, representative, representation, congressman, capital',
-  'not have, not get, have no, not exist, there is no, there is not, not state, no state, zero',
-];
+import { isFunctionWord } from '../text/word-classes';
 
 /** Wrong answers that contain a right one. */
 const NEAR_MISSES = { pattern: 'vice president, west virginia, white house' };
 
-const SURNAME_PARTICLES = createWordSet('de del la le van von der mc saint');
-
-/** A compound surname is accepted whole, without spaces, and by each of its names. */
-function listSurnameForms(surname: string): string[] {
-  const names = normalizeText(surname);
-  const mainNames = names.filter((name) => name.length > 1 && !SURNAME_PARTICLES.has(name));
-  return [names.join(' '), names.join(''), ...mainNames];
-}
-
-function listDynamicPatterns(answer: DynamicAnswer): string[] {
-  switch (answer.kind) {
-    case 'person': {
-      const surnames = uniq(answer.surnames.flatMap(listSurnameForms));
-      const firstNames = answer.firstNames.map((name) => normalizeText(name).join(' '));
-      return surnames.flatMap((surname) => [
-        surname,
-        ...firstNames.map((firstName) => `${firstName} ${surname}`),
-      ]);
-    }
-    case 'term':
-      return [answer.text, ...answer.acceptedForms].map((form) => normalizeText(form).join(' '));
-    case 'noOffice':
-      return NO_OFFICE_PATTERNS;
-  }
+/** The ways to say that the office does not exist. `dynamicKind` is the English word for it. */
+function listNoOfficePatterns(dynamicKind: DynamicKind): string[] {
+  return [
+    'none, nobody, zero, not have, no have, not exist, not apply, not state, no state',
+    `no, not, without > ${dynamicKind}, representation, congressman, vote`,
+    'there is not, not get > one, any',
+    'only, instead + mayor',
+  ];
 }
 
 function createKeywordPattern(answer: string): string {
@@ -64,9 +44,14 @@ export function deriveKeywordRubric(answers: string[]): Rubric {
 }
 
 /** Adds today's names to the published rubric, which holds only the wrong answers. */
-export function deriveDynamicRubric(answers: DynamicAnswer[], published?: Rubric): Rubric {
+export function deriveDynamicRubric(question: Question, answers: DynamicAnswer[]): Rubric {
+  const { dynamicKind, rubric: published } = question;
   const derived = compileAnswers(
-    answers.map((answer) => ({ text: answer.text, patterns: listDynamicPatterns(answer) })),
+    answers.map((answer) => ({
+      text: answer.text,
+      patterns:
+        answer.kind === 'noOffice' ? listNoOfficePatterns(dynamicKind) : listNameForms(answer),
+    })),
     [],
   );
   if (!published) {

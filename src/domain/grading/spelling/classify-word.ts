@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 
+import commonNames from '@assets/dictionary/common-names.json';
 import commonWords from '@assets/dictionary/common-words.json';
 
 import { CIVICS_WORDS } from './civics-words';
@@ -12,9 +13,10 @@ import { createWordSet, isFunctionWord, NEGATORS } from '../text/word-classes';
 /**
  * `known`: taken as written, so no number or civics term is corrected into another.
  * `english`: no typing error, but a recognizer may have written it for a word that sounds alike.
+ * `name`: a real name, so it stands for another name only when both are pronounced the same.
  * `unknown`: a typing error, a sound-alike or a rare word.
  */
-export type WordClass = 'known' | 'english' | 'unknown';
+export type WordClass = 'known' | 'english' | 'name' | 'unknown';
 
 const INFLECTION_PATTERN = /(s|es|d|ed|ing)$/;
 const MIN_BASE_LENGTH = 3;
@@ -22,6 +24,7 @@ const DIGIT_PATTERN = /^\d/;
 
 const getCivicsWords = once(() => createWordSet(CIVICS_WORDS));
 const getCommonWords = once(() => new Set(commonWords.split(' ')));
+const getCommonNames = once(() => new Set(commonNames.split(' ')));
 
 /** True when `words` has another inflection of `text`. */
 function hasInflection(words: Set<string>, text: string): boolean {
@@ -50,10 +53,17 @@ export function isEnglishWord(text: string): boolean {
   return getCommonWords().has(text) || hasInflection(getCommonWords(), text);
 }
 
+export function isCommonName(text: string): boolean {
+  return getCommonNames().has(text);
+}
+
 export function classifyWord(text: string, lexicon: Lexicon): WordClass {
   if (isKnownWord(text, lexicon)) {
     return 'known';
   }
-  // A recognizer writes a name that it does not know as any similar word.
-  return isEnglishWord(text) && !lexicon.expectsName ? 'english' : 'unknown';
+  if (lexicon.expectsName) {
+    // A recognizer writes a name that it does not know as any similar English word.
+    return isCommonName(text) ? 'name' : 'unknown';
+  }
+  return isEnglishWord(text) ? 'english' : 'unknown';
 }

@@ -1,3 +1,4 @@
+import { areHomophones } from './are-homophones';
 import { classifyWord, type WordClass } from './classify-word';
 import { countTypos } from './count-typos';
 import { findSoundAlike } from './find-sound-alike';
@@ -52,6 +53,10 @@ function correctWord(
   if (wordClass === 'known') {
     return null;
   }
+  if (wordClass === 'name') {
+    const keyword = lexicon.getKeywords().find((candidate) => areHomophones(text, candidate.text));
+    return keyword ? [keyword.text] : null;
+  }
   const typedWords = wordClass === 'unknown' ? correctTyping(text, lexicon) : null;
   if (typedWords) {
     return typedWords;
@@ -73,10 +78,6 @@ export function correctSpelling(words: Word[], lexicon: Lexicon): Word[] {
       }
     }
     const correctedTexts = correctWord(texts, start, wordClasses[start] ?? 'known', lexicon);
-    // "Ronald" is one letter from "Donald", so first names have their own, stricter check.
-    if (!correctedTexts || correctedTexts.every((text) => lexicon.firstNames.includes(text))) {
-      return null;
-    }
-    return { wordCount: 1, texts: correctedTexts };
+    return correctedTexts && { wordCount: 1, texts: correctedTexts };
   });
 }

@@ -13,13 +13,13 @@ export interface Fragments {
   end: number;
 }
 
-function listNeighbours({ texts, start, end }: Fragments): string[] {
+function listAdjacentWords({ texts, start, end }: Fragments): string[] {
   const previousWord = texts.slice(0, start).findLast((text) => !isFunctionWord(text));
   const nextWord = texts.slice(end).find((text) => !isFunctionWord(text));
   return [previousWord, nextWord].filter((word) => word !== undefined);
 }
 
-function getContext(wordClass: WordClass, isExpected: boolean): WordContext {
+function getWordContext(wordClass: WordClass, isExpected: boolean): WordContext {
   if (wordClass === 'english') {
     return isExpected ? 'expectedEnglishWord' : 'englishWord';
   }
@@ -45,14 +45,14 @@ export function findSoundAlike(
     return undefined;
   }
   const heard = getPronunciation(text);
-  const neighbours = listNeighbours(fragments);
+  const adjacentWords = listAdjacentWords(fragments);
   // A fragment that is the keyword by itself must not absorb the words beside it.
   const needsEveryWord = (keyword: Keyword): boolean =>
     words.length === 1 || words.every((word) => countTypos(word, keyword.text) === null);
   return candidates.find((keyword) => {
-    const isExpected = neighbours.some((word) => keyword.neighbours.includes(word));
+    const isExpected = adjacentWords.some((word) => keyword.adjacentWords.includes(word));
     return (
-      soundsAlike(heard, keyword, getContext(wordClass, isExpected)) && needsEveryWord(keyword)
+      soundsAlike(heard, keyword, getWordContext(wordClass, isExpected)) && needsEveryWord(keyword)
     );
   })?.text;
 }

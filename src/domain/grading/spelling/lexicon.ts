@@ -4,6 +4,7 @@ import type { Question } from '@/domain/questions/question';
 import type { DynamicAnswer } from '@/domain/questions/resolved-question';
 
 import { getPronunciation, type Pronunciation } from './pronunciation';
+import { listNameForms } from '../patterns/name-forms';
 import { getNumeralsByWord } from '../text/number-words';
 import { splitWords } from '../text/split-words';
 import { isFunctionWord } from '../text/word-classes';
@@ -11,7 +12,7 @@ import { isFunctionWord } from '../text/word-classes';
 /** A word of an official answer. Only these are matched by sound. */
 export interface Keyword extends Pronunciation {
   /** The words directly before and after it in the answers. */
-  neighbours: string[];
+  adjacentWords: string[];
 }
 
 /** The words that spelling correction knows for one question. */
@@ -20,24 +21,14 @@ export interface Lexicon {
   words: Set<string>;
   getKeywords: () => Keyword[];
   expectsName: boolean;
-  firstNames: string[];
 }
 
-/** Normalization removes or rewrites these, so no rubric's vocabulary has them. */
-const GENERAL_WORDS = ['the', 'their', 'united', 'states'];
+/** Users type these in any answer, but no rubric's vocabulary has them. */
+const GENERAL_WORDS = ['the', 'their', 'united', 'states', 'think', 'maybe', 'probably'];
 const KEYWORD_PATTERN = /^[a-z]{2}/;
 
 function listTexts(text: string): string[] {
   return splitWords(text).map((word) => word.text);
-}
-
-function listSpokenForms(answer: DynamicAnswer): string[] {
-  if (answer.kind === 'person') {
-    return answer.surnames.flatMap((surname) =>
-      answer.firstNames.map((firstName) => `${firstName} ${surname}`),
-    );
-  }
-  return answer.kind === 'term' ? answer.acceptedForms : [];
 }
 
 function listKeywords(answerWords: string[][]): Keyword[] {
@@ -45,8 +36,8 @@ function listKeywords(answerWords: string[][]): Keyword[] {
   for (const words of answerWords) {
     const texts = words.filter((text) => !isFunctionWord(text) && KEYWORD_PATTERN.test(text));
     texts.forEach((text, index) => {
-      const keyword = keywords.get(text) ?? { ...getPronunciation(text), neighbours: [] };
-      keyword.neighbours.push(...texts.filter((_text, other) => Math.abs(other - index) === 1));
+      const keyword = keywords.get(text) ?? { ...getPronunciation(text), adjacentWords: [] };
+      keyword.adjacentWords.push(...texts.filter((_text, other) => Math.abs(other - index) === 1));
       keywords.set(text, keyword);
     });
   }
@@ -58,7 +49,7 @@ export function createLexicon(
   vocabulary: string,
   dynamicAnswers: DynamicAnswer[],
 ): Lexicon {
-  const answerWords = [...question.answers, ...dynamicAnswers.flatMap(listSpokenForms)].map(
+  const answerWords = [...question.answers, ...dynamicAnswers.flatMap(listNameForms)].map(
     listTexts,
   );
   return {
@@ -71,8 +62,5 @@ export function createLexicon(
     ]),
     getKeywords: once(() => listKeywords(answerWords)),
     expectsName: dynamicAnswers.length > 0,
-    firstNames: dynamicAnswers.flatMap((answer) =>
-      answer.kind === 'person' ? answer.firstNames.flatMap(listTexts) : [],
-    ),
   };
 }

@@ -6,6 +6,16 @@ import { areOpposites } from './are-opposites';
 /** Many unrelated words share a shorter code. */
 const MIN_LONG_CODE_LENGTH = 4;
 
+/** Words whose spelling is far from their sound. */
+const PHONETIC_SPELLINGS = new Map([
+  ['desmoines', 'demoyn'],
+  ['iroquois', 'irokoy'],
+  ['judicial', 'judishal'],
+  ['moines', 'moyn'],
+  ['raleigh', 'rawley'],
+]);
+
+/** Two codes are the same, one edit apart (close) or two (distant); the target's is long or short. */
 type PhoneticMatch = 'sameLong' | 'sameShort' | 'closeLong' | 'closeShort' | 'distantLong';
 
 /**
@@ -15,11 +25,10 @@ type PhoneticMatch = 'sameLong' | 'sameShort' | 'closeLong' | 'closeShort' | 'di
 const MIN_SIMILARITIES = {
   englishWord: { sameLong: 0.5, sameShort: 0.8, closeLong: 0.85 },
   expectedEnglishWord: { sameLong: 0.3, sameShort: 0.3, closeLong: 0.5, closeShort: 0.5 },
-  firstName: { sameLong: 0.35, sameShort: 0.4 },
-  unknownWord: { sameLong: 0.35, sameShort: 0.5, closeLong: 0.6 },
+  unknownWord: { sameLong: 0.35, sameShort: 0.5, closeLong: 0.6, closeShort: 0.85 },
   expectedUnknownWord: {
     sameLong: 0.3,
-    sameShort: 0.3,
+    sameShort: 0.15,
     closeLong: 0.4,
     closeShort: 0.4,
     distantLong: 0.4,
@@ -30,23 +39,32 @@ export type WordContext = keyof typeof MIN_SIMILARITIES;
 
 export interface Pronunciation {
   text: string;
-  /** The primary and the alternative Double Metaphone code. */
-  codes: [string, string];
+  phoneticSpelling: string;
+  /** The primary Double Metaphone code, then the codes of other pronunciations. */
+  codes: [string, ...string[]];
+}
+
+/** Many learners pronounce v as b, and j as y: "Bance" for "Vance". */
+function removeLearnerAccent(text: string): string {
+  return text.replaceAll('b', 'v').replace(/^y/, 'j');
 }
 
 export function getPronunciation(text: string): Pronunciation {
-  return { text, codes: doubleMetaphone(text) };
+  const phoneticSpelling = PHONETIC_SPELLINGS.get(text) ?? removeLearnerAccent(text);
+  const otherCodes = phoneticSpelling === text ? [] : doubleMetaphone(phoneticSpelling);
+  return { text, phoneticSpelling, codes: [...doubleMetaphone(text), ...otherCodes] };
 }
 
 function compareCodes(heard: Pronunciation, target: Pronunciation): PhoneticMatch | null {
-  const [heardCode, alternativeCode] = heard.codes;
+  const [heardCode] = heard.codes;
   const [targetCode] = target.codes;
   const isLong = targetCode.length >= MIN_LONG_CODE_LENGTH;
-  if (target.codes.includes(heardCode) || target.codes.includes(alternativeCode)) {
+  if (heard.codes.some((code) => target.codes.includes(code))) {
     return isLong ? 'sameLong' : 'sameShort';
   }
-  const sharesEdge = heardCode[0] === targetCode[0] || heardCode.at(-1) === targetCode.at(-1);
-  if (!sharesEdge || Math.abs(heardCode.length - targetCode.length) > 1) {
+  const sharesFirstOrLastSound =
+    heardCode[0] === targetCode[0] || heardCode.at(-1) === targetCode.at(-1);
+  if (!sharesFirstOrLastSound || Math.abs(heardCode.length - targetCode.length) > 1) {
     return null;
   }
   const { steps } = measureEditDistance(heardCode, targetCode);
@@ -68,5 +86,6 @@ export function soundsAlike(
   if (!minSimilarity || areOpposites(heard.text, target.text)) {
     return false;
   }
-  return measureEditDistance(heard.text, target.text).similarity >= minSimilarity;
+  const { similarity } = measureEditDistance(heard.phoneticSpelling, target.phoneticSpelling);
+  return similarity >= minSimilarity;
 }

@@ -46,8 +46,14 @@ function removeIgnoredWords(words: Word[]): Word[] {
 
 /** Transcripts, questions and rubric phrases all pass through this, so they compare equal. */
 export function normalizeWords(words: Word[]): Word[] {
-  const fluentWords = removeFalseStarts(replacePhrases(words));
-  return replaceCorrectedNumbers(removeIgnoredWords(mergeNumbers(fluentWords)));
+  const steps = [
+    replacePhrases,
+    removeFalseStarts,
+    mergeNumbers,
+    removeIgnoredWords,
+    replaceCorrectedNumbers,
+  ];
+  return steps.reduce((output, applyStep) => applyStep(output), words);
 }
 
 export function normalizeText(text: string): string[] {

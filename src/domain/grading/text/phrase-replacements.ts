@@ -14,14 +14,17 @@ export const THINKING_ALOUD = `let me think, let me see, let me remember, let me
   give me one second, wait a second, wait a moment, wait a minute, hold on, hang on, good question,
   hard question, a hard one, how do you say, how you say, how to say, what is the word, in english,
   sorry for my english, sorry my english, my english is not good, or something, or so,
-  something like that, more or less, final answer, that all i know, that all i remember`;
+  something like that, more or less, final answer, that all i know, that all i remember,
+  one sec, just a sec, give me a sec, give me one sec, let me recall, trying to remember,
+  trying to think, i learned this, i need more time, i am nervous, im nervous, this is difficult,
+  difficult question, oh my god, oh my gosh, tip of my tongue`;
 
 export const HEDGES = `not sure, not so sure, not too sure, not very sure, not really sure, no sure,
   not totally sure, not completely sure, not 100 sure, not 100 percent sure, not certain,
   not positive, if im not wrong, if i am not wrong, if im not mistaken, if i am not mistaken,
   if i remember right, if i remember correctly, if i remember well, i could be wrong,
   i may be wrong, i might be wrong, maybe im wrong, maybe i am wrong, no doubt, no problem, isnt it,
-  is it not, wasnt it, pretty sure`;
+  is it not, wasnt it, pretty sure, to be honest, to tell the truth, to tell you the truth`;
 
 /** Each replacement with the comma-separated phrases that it replaces. The longest phrase wins. */
 export const PHRASE_REPLACEMENTS: Record<string, string> = {
@@ -36,7 +39,9 @@ export const PHRASE_REPLACEMENTS: Record<string, string> = {
   [GIVE_UP_MARKER]: `dont know, do not know, no know, not know, dunno, idk, no idea, no clue,
     dont remember, do not remember, no remember, not remember, cant remember, cannot remember,
     can not remember, dont recall, i forgot, i forget, dont understand, do not understand, skip,
-    dont have any idea, do not have any idea, dont have the answer, do not have the answer`,
+    dont have any idea, do not have any idea, dont have the answer, do not have the answer,
+    dont have idea, do not have idea, no have idea, dont have a clue, do not have a clue, didnt hear,
+    did not hear, didnt understand, did not understand, no understand`,
 
   not: 'dont think, do not think, dont believe it, do not believe it, rather than, anything but',
   'do not': 'dont, doesnt, didnt',
@@ -73,7 +78,7 @@ export const PHRASE_REPLACEMENTS: Record<string, string> = {
   'world war 2':
     'wwii, wwll, world war ll, world war 11, world war eleven, world war to, world war too',
   'world war maybe': 'world war i think, world war i guess, world war i believe',
-  ussr: 'u s s r',
+  ussr: 'u s s r, u s s are',
   'september 11': 'nine eleven, 911, 9 11',
   'vice president': 'vp, v p, veep',
   government: 'govt',
