@@ -60,7 +60,7 @@
 
 # How many amendments does the U.S. Constitution have?
 - questions: [2008-007, 2025-007]
-  fact: The Bill of Rights has 10 amendments, and 17 more were added from 1795 to 1992, which makes 27.
+  fact: 'The Bill of Rights has 10 amendments, and 17 more came later: 10 + 17 = 27.'
   tip: It has twenty-seven amendments.
 
 # What did the Declaration of Independence do?
@@ -133,7 +133,7 @@
 # There are three branches of government. Why?
 - questions: [2025-015]
   fact: Three branches share the power, and each one can limit the other two.
-  tip: It is so one part does not become too powerful.
+  tip: We have three so that one part does not become too powerful.
 
 # --- Congress ---
 
@@ -180,7 +180,7 @@
 # Why do U.S. representatives serve shorter terms than U.S. senators?
 - questions: [2025-026]
   fact: Representatives have an election every two years, so they must listen closely to the voters.
-  tip: It is to follow public opinion more closely.
+  tip: They can follow public opinion more closely.
 
 # How many senators does each state have?
 - questions: [2025-027]
@@ -224,7 +224,7 @@
 
 # Some states have more representatives than other states. Why?
 - questions: [2008-025, 2025-035]
-  fact: The census counts the people every ten years, and states with more people get more seats in the House.
+  fact: The government counts the people every ten years, and states with more people get more seats in the House.
   tip: It is because they have more people.
 
 # --- The President and the executive branch ---
@@ -236,7 +236,7 @@
 
 # The President of the United States is in charge of which branch of government?
 - questions: [2025-017]
-  fact: To “execute” a law means to carry it out, and that is the job of the executive branch.
+  fact: An “executive” is a top leader, and the President is the top leader of the executive branch.
   tip: It is the executive branch.
 
 # The President of the United States is elected for how many years?
@@ -354,7 +354,7 @@
 # Supreme Court justices serve for life. Why?
 - questions: [2025-056]
   fact: Justices do not need to win elections, so they can follow the law even when a decision is not popular.
-  tip: It is to be independent of politics.
+  tip: They need to be independent of politics.
 
 # Who is the Chief Justice of the United States now?
 - questions: [2008-040, 2025-057]
@@ -482,7 +482,7 @@
 
 # It is important for all men age 18 through 25 to register for the Selective Service. Name one reason why.
 - questions: [2025-072]
-  fact: A draft calls people to serve in the military, and a list of all young men helps make it fair.
+  fact: In a draft, the government orders people to join the military, and a list of all young men helps make it fair.
   tip: It is required by law.
 
 # --- Colonial period and independence ---
@@ -509,7 +509,7 @@
 
 # Name one reason why the Americans declared independence from Britain.
 - questions: [2008-061, 2025-077]
-  fact: The colonists had to pay British taxes, but they had no vote in the British government.
+  fact: The colonists had to pay British taxes, but they could not vote for the people who made those taxes.
   tip: One reason was high taxes.
 
 # Who wrote the Declaration of Independence?
@@ -524,7 +524,7 @@
 
 # The American Revolution had many important events. Name one.
 - questions: [2025-080]
-  fact: The British surrendered at Yorktown, Virginia, in 1781, and that led to the end of the war.
+  fact: The British lost at Yorktown, Virginia, in 1781, and that led to the end of the war.
   tip: One event was the Battle of Yorktown.
 
 # There were 13 original states. Name three.
@@ -559,7 +559,7 @@
 
 # Why were the Federalist Papers important?
 - questions: [2025-084]
-  fact: The Federalist Papers were 85 essays that explained the new Constitution and asked people to support it.
+  fact: The Federalist Papers were 85 articles that explained the new Constitution and asked people to support it.
   tip: They helped people understand the Constitution.
 
 # Benjamin Franklin is famous for many things. Name one.
@@ -569,7 +569,7 @@
 
 # Who is the "Father of Our Country"?
 - questions: [2008-069]
-  fact: George Washington is the “Father of Our Country” because he led the army in the Revolution and was the first President.
+  fact: 'George Washington helped start the country: he led its army and was its first President.'
   tip: It is George Washington.
 
 # Who was the first President?
@@ -631,7 +631,7 @@
 
 # What did the Emancipation Proclamation do?
 - questions: [2008-076, 2025-095]
-  fact: “Emancipation” means freeing people, and in 1863 President Lincoln declared that slaves in most of the South were free.
+  fact: “Emancipation” means making people free, and in 1863 Lincoln said that slaves in most of the South were free.
   tip: It freed the slaves.
 
 # What U.S. war ended slavery?
@@ -668,7 +668,7 @@
 
 # Who was President during World War I?
 - questions: [2008-079]
-  fact: “Woodrow Wilson” and “World War” start with the same letters, and he was President during World War I.
+  fact: 'Remember “W W”: Woodrow Wilson was President during World War I.'
   tip: It was Woodrow Wilson.
 
 # Why did the United States enter World War I?
@@ -708,12 +708,12 @@
 
 # Before he was President, Eisenhower was a general. What war was he in?
 - questions: [2008-082]
-  fact: In World War II, General Eisenhower led the Allied armies that landed in France in 1944.
+  fact: In World War II, General Eisenhower led the armies that landed in France in 1944.
   tip: He was in World War II.
 
 # Dwight Eisenhower is famous for many things. Name one.
 - questions: [2025-107]
-  fact: Dwight Eisenhower led Allied armies in World War II and became the 34th President in 1953.
+  fact: Dwight Eisenhower was a top general in World War II and became the 34th President in 1953.
   tip: He was a general during World War II.
 
 # Who was the United States' main rival during the Cold War?
@@ -743,7 +743,7 @@
 
 # What did the civil rights movement do?
 - questions: [2025-112]
-  fact: Racial discrimination means treating people unfairly because of their race, and the civil rights movement fought to end it.
+  fact: The movement fought racial discrimination, which means treating people unfairly because of their race.
   tip: It fought to end racial discrimination.
 
 # Martin Luther King, Jr. is famous for many things. Name one.
