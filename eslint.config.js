@@ -106,6 +106,10 @@ module.exports = defineConfig([
           name,
           message: 'Import by subpath: Metro bundles the whole index.',
         })),
+        {
+          name: 'zod',
+          message: "Import 'zod/v4', as @react-native-ai/apple does, or iOS bundles two copies.",
+        },
       ],
       'no-restricted-syntax': [
         'error',

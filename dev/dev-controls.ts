@@ -19,8 +19,8 @@ export interface DevControls {
   /** Feeds `text` to the fake recognizer word by word, once it listens. */
   sayText: (text: string) => Promise<void>;
   raiseRecognizerError: (kind: RecognizerError['kind']) => void;
-  /** From the next launch, layouts behave as at this system text size. The text is unchanged. */
-  setFontScale: (fontScale: number) => void;
+  /** A browser always reports a text scale of 1. This overrides it for the large-text screenshots. */
+  setPreviewFontScale: (fontScale: number) => void;
   drawQuestions: FakeRandom['drawQuestions'];
   relaunchApp: () => void;
 }
@@ -64,7 +64,7 @@ export function createDevControls(
       }
     },
 
-    setFontScale(fontScale) {
+    setPreviewFontScale(fontScale) {
       Object.assign(Dimensions.get('window'), { fontScale });
     },
   };

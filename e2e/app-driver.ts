@@ -19,7 +19,7 @@ export class AppDriver {
     await this.page.routeWebSocket(/.*/, () => undefined);
     await this.page.goto('/', { timeout: FIRST_BUNDLE_TIMEOUT_MS });
     await this.expectText('Get started');
-    await this.control('setFontScale', this.fontScale);
+    await this.control('setPreviewFontScale', this.fontScale);
     await this.control('setClockOffset', TEST_NOW - Date.now());
     await this.expectText('Get started');
     if (sampleOptions) {

@@ -6,18 +6,25 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DoubleTapContext } from '@/components/Control';
 import { BackgroundTasks } from '@/features/launch/BackgroundTasks';
 import { CrashScreen, LoadErrorScreen } from '@/features/launch/ErrorScreens';
 import { useLaunch } from '@/features/launch/use-launch';
 import { WriteFailureBanner } from '@/features/launch/WriteFailureBanner';
 import { AppContext } from '@/hooks/app-context';
+import { DoubleTapContext } from '@/hooks/double-tap-context';
 import { createDoubleTapFilter } from '@/lib/double-tap-filter';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/services';
+import type { Stores } from '@/stores/stores';
 import { FONT_FILES } from '@/theme/typography';
 
 void SplashScreen.preventAutoHideAsync();
+
+/** After a crash the navigator restarts at Home, with no round or mode sheet. */
+function closeOpenRound({ interview, modeSheet }: Stores): void {
+  interview.getState().abandonOpenInterviews();
+  modeSheet.getState().closeSheet();
+}
 
 export function App({ services }: { services: Services }): ReactNode {
   const [doubleTapFilter] = useState(createDoubleTapFilter);
@@ -43,7 +50,7 @@ export function App({ services }: { services: Services }): ReactNode {
           <AppContext value={launch.context}>
             <ErrorBoundary
               FallbackComponent={CrashScreen}
-              onReset={launch.context.stores.interview.getState().abandonOpenInterviews}
+              onReset={() => closeOpenRound(launch.context.stores)}
             >
               <BackgroundTasks />
               <WriteFailureBanner />

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SILENCE_TIMEOUT_MS } from '@/features/interview/use-listening';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/lib/double-tap-filter';
+import { TAB_ROLE } from '@/navigation/TabBar';
 import { LISTENING_DELAY_MS } from '@/services/audio/audio-session-controller';
 
 import { PLAYBACK_DURATION_MS, type FakeServices } from './fake-services';
@@ -12,7 +13,10 @@ type Role = 'button' | 'link' | 'radio' | 'switch' | 'tab';
 
 /** Of several matches it returns the last, which is the one on top. */
 export function getControl(name: string | RegExp, role: Role = 'button') {
-  const controls = screen.getAllByLabelText(name).filter((element) => element.props.role === role);
+  const platformRole = role === 'tab' ? TAB_ROLE : role;
+  const controls = screen
+    .getAllByLabelText(name)
+    .filter(({ props }) => props.role === platformRole);
   if (controls.length === 0) throw new Error(`no control has role ${role} and name ${name}`);
   return controls.at(-1);
 }

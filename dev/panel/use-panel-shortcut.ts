@@ -1,14 +1,17 @@
+import { requireOptionalNativeModule } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-/** Opens the panel from the phone's dev menu, or with F2 in the browser preview. */
+/** Opens the panel from the dev client's menu, or with F2 in the browser preview. */
 export function usePanelShortcut(setIsOpen: (isOpen: boolean) => void): void {
   useEffect(() => {
-    if (Platform.OS !== 'web') {
+    if (requireOptionalNativeModule('ExpoDevMenu')) {
       void registerDevMenuItems([
         { name: 'Dev panel', callback: () => setIsOpen(true), shouldCollapse: true },
       ]);
+    }
+    if (Platform.OS !== 'web') {
       return undefined;
     }
 

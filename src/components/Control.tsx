@@ -1,5 +1,4 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { createContext, useContext, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -9,13 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import type { DoubleTapFilter } from '@/lib/double-tap-filter';
-
-/**
- * Every button shares one filter, because a tap often replaces its button with another one: the
- * second half of a double tap on Reveal would otherwise grade the card.
- */
-export const DoubleTapContext = createContext<DoubleTapFilter>(() => true);
+import { DoubleTapContext } from '@/hooks/double-tap-context';
+import { playTapHaptic } from '@/lib/haptics';
 
 interface ControlProps extends Omit<PressableProps, 'role' | 'onPress' | 'style' | 'aria-label'> {
   role?: 'button' | 'link' | 'radio' | 'switch' | 'tab';
@@ -31,7 +25,7 @@ export function Control({
   role = 'button',
   label,
   onPress,
-  isRepeatable = role === 'radio' || role === 'tab',
+  isRepeatable = role === 'radio',
   style,
   ...pressableProps
 }: ControlProps): ReactNode {
@@ -40,13 +34,13 @@ export function Control({
 
   function handlePress(event?: GestureResponderEvent): void {
     const tap = {
-      at: Date.now(),
+      // The time of the touch itself, since a slow render can delay its handling.
+      at: event?.nativeEvent.timestamp ?? Date.now(),
       x: event?.nativeEvent.pageX ?? 0,
       y: event?.nativeEvent.pageY ?? 0,
     };
     if (isRepeatable || acceptTap(tap)) {
-      // The call rejects on a device without haptics.
-      impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+      playTapHaptic();
       onPress();
     }
   }

@@ -17,8 +17,9 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Follows the text, and moves below it when the row is too narrow. */
   badge?: ReactNode;
-  /** A row with `onPress` has a chevron by default. */
   trailing?: ReactNode;
+  /** True by default for a row with `onPress` and without `trailing`. */
+  hasChevron?: boolean;
   /** Replaces the title and caption for a screen reader. */
   label?: string;
   onPress?: () => void;
@@ -34,6 +35,7 @@ export function ListRow({
   trailing,
   label,
   onPress,
+  hasChevron = onPress !== undefined && !trailing,
 }: ListRowProps): ReactNode {
   const content = (
     <>
@@ -49,7 +51,8 @@ export function ListRow({
         </View>
         {badge}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={20} color={colors.icon} />)}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={20} color={colors.icon} />}
     </>
   );
 

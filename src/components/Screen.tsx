@@ -1,13 +1,8 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useScrollOverflow } from '@/hooks/use-scroll-overflow';
 import { colors } from '@/theme/colors';
 import { CONTENT_COLUMN, sizes, spacing } from '@/theme/layout';
 
@@ -21,8 +16,6 @@ interface ScreenProps {
   /** The tab bar covers the bottom safe area. */
   isTab?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** Called when the scrolling area is resized, as by the keyboard. */
-  onResize?: () => void;
   children: ReactNode;
 }
 
@@ -32,30 +25,34 @@ export function Screen({
   scrolls = true,
   isTab,
   scrollRef,
-  onResize,
   children,
 }: ScreenProps): ReactNode {
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
-  const overflows = contentHeight > viewportHeight + spacing.md;
-
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    setViewportHeight(nativeEvent.layout.height);
-    onResize?.();
-  }
+  // SafeAreaView applies its insets only after the first layout, which makes a new tab jump.
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insetStyle = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: isTab ? 0 : bottom,
+    paddingLeft: left,
+  };
+  const frame = useSafeAreaFrame();
+  const { overflows, measurementProps } = useScrollOverflow(spacing.md);
 
   return (
-    <SafeAreaView style={styles.screen} edges={isTab ? ['top', 'left', 'right'] : undefined}>
+    <View style={[styles.screen, insetStyle]}>
       {/* Android's edge-to-edge window is not resized for the keyboard, so it needs padding too. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.filling}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={frame.y}
+        style={styles.filling}
+      >
         {header && <View style={styles.header}>{header}</View>}
         {scrolls ? (
           <ScrollView
             ref={scrollRef}
-            onLayout={handleLayout}
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
+            {...measurementProps}
           >
             {children}
           </ScrollView>
@@ -63,12 +60,12 @@ export function Screen({
           <View style={styles.fixedContent}>{children}</View>
         )}
         {footer && (
-          <View style={[styles.footerBar, overflows && styles.dividedFooterBar]}>
+          <View style={[styles.footerBar, scrolls && overflows && styles.dividedFooterBar]}>
             <View style={styles.footer}>{footer}</View>
           </View>
         )}
       </KeyboardAvoidingView>
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, noop } from 'es-toolkit';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAppContext } from './app-context';
@@ -14,7 +14,7 @@ export function usePrefetch(mediaUrls: (string | null)[]): void {
         return;
       }
       // Playback requests the clip again and handles the failure.
-      await mediaCache.getClipUri(mediaUrl).catch(() => undefined);
+      await mediaCache.getClipUri(mediaUrl).catch(noop);
     }
   });
 

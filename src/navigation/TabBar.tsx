@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
@@ -8,6 +8,9 @@ import { Control } from '@/components/Control';
 import { colors } from '@/theme/colors';
 import { CONTENT_COLUMN, radius, sizes, spacing } from '@/theme/layout';
 import { MAX_COLUMN_FONT_SCALE } from '@/theme/typography';
+
+/** iOS maps the tab role to no trait, so VoiceOver would not say that a tab can be pressed. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const tabWidthPercent = 100 / state.routes.length;
@@ -26,7 +29,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           return (
             <Control
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
+              isRepeatable
               label={route.name}
               aria-selected={focused}
               onPress={() => navigation.navigate(route.name)}

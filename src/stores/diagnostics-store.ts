@@ -1,5 +1,5 @@
 import { nanoid } from 'nanoid/non-secure';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import {

@@ -31,7 +31,7 @@ function listMediaUrls(questions: Question[]): string[] {
 
 export function createDownloadStore(mediaCache: MediaCache): StoreApi<DownloadState> {
   let controller = new AbortController();
-  let downloadedQuestions: Question[] = [];
+  let requestedQuestions: Question[] = [];
 
   async function downloadClip(mediaUrl: string): Promise<'complete' | 'failed' | 'noSpace'> {
     try {
@@ -56,7 +56,7 @@ export function createDownloadStore(mediaCache: MediaCache): StoreApi<DownloadSt
       checkDownload(questions) {
         if (listMediaUrls(questions).every((url) => mediaCache.hasClip(url))) {
           stopDownload('complete');
-        } else if (get().status === 'complete' || questions !== downloadedQuestions) {
+        } else if (get().status === 'complete' || questions !== requestedQuestions) {
           stopDownload('idle');
         }
       },
@@ -64,7 +64,7 @@ export function createDownloadStore(mediaCache: MediaCache): StoreApi<DownloadSt
       async startDownload(questions) {
         controller.abort();
         controller = new AbortController();
-        downloadedQuestions = questions;
+        requestedQuestions = questions;
         const { signal } = controller;
         const mediaUrls = listMediaUrls(questions);
         let completeCount = 0;

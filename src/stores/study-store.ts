@@ -1,5 +1,5 @@
 import { omit } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getCalendarDate, type CalendarDate } from '@/domain/calendar/calendar-date';

@@ -11,6 +11,7 @@ export const colors = {
 
   background: '#F7F7FA',
   card: '#FFFFFF',
+  transparentCard: 'rgba(255, 255, 255, 0)',
   outline: '#E5E5EA',
   controlOutline: '#DCDCE4',
   divider: '#EFEFF4',

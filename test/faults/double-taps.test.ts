@@ -7,8 +7,6 @@ import type { FakeServices } from '../fake-services';
 import { advanceTime, launchApp } from '../launch-app';
 
 const TAP_INTERVAL_MS = 100;
-/** A tab or a radio button is left out: it accepts a second tap, which selects it again. */
-const FILTERED_ROLES = ['button', 'link', 'switch'];
 
 /** The labels to tap, from Home. */
 const FLOWS: Record<string, (string | RegExp)[]> = {
@@ -36,10 +34,14 @@ const FLOWS: Record<string, (string | RegExp)[]> = {
   ],
 };
 
+/** A tab or a radio button accepts a second tap, which selects it again. */
+function isFilteredControl({ type, props }) {
+  const isTab = props.accessibilityState?.selected !== undefined;
+  return typeof type === 'string' && ['button', 'link', 'switch'].includes(props.role) && !isTab;
+}
+
 function listControls() {
-  return screen.root.findAll(
-    ({ type, props }) => typeof type === 'string' && FILTERED_ROLES.includes(props.role),
-  );
+  return screen.root.findAll(isFilteredControl);
 }
 
 /** Everything that a tap can change. */
@@ -60,7 +62,7 @@ it.each(Object.entries(FLOWS))('ignores each second tap in %s', async (_name, la
 
   for (const label of labels) {
     const control = screen.getAllByLabelText(label).at(-1);
-    const isFiltered = FILTERED_ROLES.includes(control.props.role);
+    const isFiltered = isFilteredControl(control);
     fireEvent.press(control);
     await advanceTime(TAP_INTERVAL_MS);
     const expectedEffects = readEffects(services);

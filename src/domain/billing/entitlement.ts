@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 export const entitlementSchema = z.object({
   lifetimePro: z.boolean(),

@@ -1,5 +1,5 @@
 import { formatISO } from 'date-fns/formatISO';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** A local calendar date, `YYYY-MM-DD`. Such strings sort in date order. */
 export const calendarDateSchema = z.iso.date();

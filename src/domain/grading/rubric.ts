@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** A pattern whose phrases are normalized terms. docs/grading.md describes the syntax. */
 const patternSchema = z.string().min(1);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { timestampSchema } from '@/domain/calendar/calendar-date';
 import { TEST_RULES, testVersionSchema, type TestVersion } from '@/domain/questions/test-version';

@@ -128,7 +128,11 @@ export function reduceRound(state: RoundState, event: RoundEvent): RoundState {
       return recoverFromRecognizerError(state, event.hasHeardWords);
     case 'noSpeechHeard':
     case 'speechEnded':
-      return enterPhase(state, { name: 'finalizing', cause: event.type });
+      return enterPhase(state, {
+        name: 'finalizing',
+        cause: event.type,
+        listeningPhaseId: state.phaseId,
+      });
     case 'transcriptFinalized':
       return submitSpeech(state, event.transcript.trim().slice(0, MAX_TRANSCRIPT_LENGTH));
     case 'answerSubmitted':

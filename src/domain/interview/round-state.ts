@@ -21,13 +21,14 @@ export type RoundPhase =
   | { name: 'answering' }
   | { name: 'noSpeech' }
   /** The recognizer has been stopped and has not yet returned its final transcript. */
-  | { name: 'finalizing'; cause: 'speechEnded' | 'noSpeechHeard' }
+  | { name: 'finalizing'; cause: 'speechEnded' | 'noSpeechHeard'; listeningPhaseId: number }
   | { name: 'grading'; transcript: string }
   | { name: 'paused' }
   | { name: 'finished' };
 
 /** Why answers are typed. */
-export type TypingReason = 'userChoice' | 'permissionDenied' | 'unavailable' | 'recognizerError';
+export type TypingReason =
+  'userChoice' | 'permissionDenied' | 'dictationDisabled' | 'unavailable' | 'recognizerError';
 
 type HelpLevel = 'none' | 'hint' | 'answer';
 

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 export interface Jurisdiction {
   /** The postal code. */

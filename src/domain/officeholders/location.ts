@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { timestampSchema } from '@/domain/calendar/calendar-date';
 import type { Role } from '@/domain/questions/question';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { calendarDateSchema, type CalendarDate } from '@/domain/calendar/calendar-date';
 import { roleSchema, textSchema, type Role } from '@/domain/questions/question';

@@ -5,7 +5,7 @@ interface OfficialPage {
   url: string;
 }
 
-const USCIS_TEST_UPDATES: OfficialPage = {
+export const USCIS_TEST_UPDATES: OfficialPage = {
   siteName: 'uscis.gov',
   url: 'https://www.uscis.gov/citizenship/testupdates',
 };

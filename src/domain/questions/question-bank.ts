@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { createQuestionId, questionSchema, type Question } from './question';
 import { TEST_RULES, type TestVersion } from './test-version';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 export const testVersionSchema = z.enum(['2008', '2025']);
 export type TestVersion = z.infer<typeof testVersionSchema>;

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { subDays } from 'date-fns/subDays';
 import { sortBy } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import {
   calendarDateSchema,

@@ -13,24 +13,33 @@ export function LastScoreCard(): ReactNode {
   const navigation = useAppNavigation();
   const today = useTimeStore((state) => state.today);
   const finishedInterviews = useInterviewStore((state) => state.history.finished.full);
-  const [latestFinished] = finishedInterviews;
+  const [interview] = finishedInterviews;
   const countLabel = formatCount(finishedInterviews.length, 'interview');
   const trophy = <Illustration name="trophy" />;
 
+  if (!interview) {
+    return (
+      <Card padding="rows">
+        <ListRow leading={trophy} title="No score yet" caption={countLabel} />
+      </Card>
+    );
+  }
+
+  const badge = getInterviewBadge(interview);
+  const title = `Last score: ${interview.correctCount} of ${interview.askedCount}`;
+  const caption = `${countLabel} · ${formatPastDate(interview.startedAt, today)}`;
+
   return (
     <Card padding="rows">
-      {latestFinished ? (
-        <ListRow
-          leading={trophy}
-          title={`Last score: ${latestFinished.correctCount} of ${latestFinished.askedCount}`}
-          caption={`${countLabel} · ${formatPastDate(latestFinished.startedAt, today)}`}
-          badge={<Pill {...getInterviewBadge(latestFinished)} />}
-          trailing={false}
-          onPress={() => navigation.navigate('Results', { interviewId: latestFinished.id })}
-        />
-      ) : (
-        <ListRow leading={trophy} title="No score yet" caption={countLabel} />
-      )}
+      <ListRow
+        leading={trophy}
+        title={title}
+        caption={caption}
+        label={`${title}, ${caption}, ${badge.label}`}
+        badge={<Pill {...badge} />}
+        hasChevron={false}
+        onPress={() => navigation.navigate('Results', { interviewId: interview.id })}
+      />
     </Card>
   );
 }

@@ -23,7 +23,8 @@ export function HelpCard({
   const hint = answers.map(createHint).join(',  ');
   const hintLabel = `Hint. First letters: ${hint.replaceAll('_', '')}`;
   const verb = round.typingReason === null ? 'Say' : 'Type';
-  useAnnouncement(isHint ? hintLabel : null);
+  // With the microphone open, a screen reader's voice would be heard as the answer.
+  useAnnouncement(isHint && round.typingReason !== null ? hintLabel : null);
 
   return (
     <Card variant="hint" padding="small">

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { listRemainingMediaUrls } from '@/domain/interview/round-media';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { usePrefetch } from '@/hooks/use-prefetch';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 
 import { LeaveDialog } from './LeaveDialog';
 import { TurnView } from './TurnView';
@@ -13,7 +13,10 @@ import { useRound } from './use-round';
 import { useSpeechRecovery } from './use-speech-recovery';
 
 /** One round: a quick practice or a full interview. */
-export function InterviewScreen({ navigation, route }: ScreenProps<'Interview'>): ReactNode {
+export function InterviewScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'Interview'>): ReactNode {
   const { interview } = route.params;
   const controller = useRound(route.params);
   const { round, dispatch } = controller;

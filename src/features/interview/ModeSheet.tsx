@@ -13,6 +13,7 @@ import { Stack } from '@/components/Stack';
 import { getFullInterviewAccess } from '@/domain/billing/entitlement';
 import type { InterviewKind } from '@/domain/interview/interview';
 import { useEntitlementStore, useModeSheetStore, useSettingsStore } from '@/hooks/app-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSpeechAvailability } from '@/hooks/use-speech-availability';
 
 import { useStartRound } from './use-start-round';
@@ -24,6 +25,8 @@ function ModeSheet({ kind }: { kind: InterviewKind }): ReactNode {
   const [selectedMode, setSelectedMode] = useState(lastMode);
   const speech = useSpeechAvailability();
   const { isStarting, startRound } = useStartRound(kind);
+
+  useAnnouncement('To answer out loud with a screen reader, use headphones. Or choose Typed.');
 
   const canSpeak = [null, 'available', 'permissionRequired'].includes(speech.availability);
   const answerMethod = canSpeak ? 'answer out loud' : 'type your answers';

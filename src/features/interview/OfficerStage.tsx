@@ -55,6 +55,7 @@ export function OfficerStage({
       key={phaseId}
       videoUrl={videoUrl}
       onEnd={() => dispatch({ type: 'playbackEnded' })}
+      onInterrupt={() => dispatch({ type: 'paused' })}
       onFailure={() => dispatch({ type: 'videoFailed' })}
     />
   );

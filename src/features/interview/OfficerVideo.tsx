@@ -7,12 +7,18 @@ import { VideoAttempt } from './VideoAttempt';
 interface OfficerVideoProps {
   videoUrl: string;
   onEnd: () => void;
+  onInterrupt: () => void;
   /** Called when the retry has stalled too. */
   onFailure: () => void;
 }
 
 /** Plays a clip once. Mount it with a new `key` to replay. */
-export function OfficerVideo({ videoUrl, onEnd, onFailure }: OfficerVideoProps): ReactNode {
+export function OfficerVideo({
+  videoUrl,
+  onEnd,
+  onInterrupt,
+  onFailure,
+}: OfficerVideoProps): ReactNode {
   const recordEvent = useDiagnosticsStore((state) => state.recordEvent);
   const [isRetry, setIsRetry] = useState(false);
 
@@ -26,6 +32,12 @@ export function OfficerVideo({ videoUrl, onEnd, onFailure }: OfficerVideoProps):
   }
 
   return (
-    <VideoAttempt key={String(isRetry)} videoUrl={videoUrl} onEnd={onEnd} onStall={handleStall} />
+    <VideoAttempt
+      key={String(isRetry)}
+      videoUrl={videoUrl}
+      onEnd={onEnd}
+      onInterrupt={onInterrupt}
+      onStall={handleStall}
+    />
   );
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import type { Turn } from '@/domain/interview/round-state';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
@@ -17,7 +16,6 @@ interface QuestionPromptProps {
 
 export function QuestionPrompt({ turn, isHidden, onToggle }: QuestionPromptProps): ReactNode {
   const isCompact = useIsCompact();
-  useAnnouncement(isHidden ? null : turn.question.text);
 
   return (
     <View style={styles.row}>
@@ -28,7 +26,7 @@ export function QuestionPrompt({ turn, isHidden, onToggle }: QuestionPromptProps
           </AppText>
         )}
         {isHidden ? (
-          <AppText>The question is hidden, like at the real interview.</AppText>
+          <AppText>Listen, like at the real interview. Tap the eye to read the question.</AppText>
         ) : (
           <AppText role="heading" variant={isCompact ? 'subheading' : 'question'}>
             {turn.question.text}

@@ -9,8 +9,8 @@ import { useIsCompact } from '@/hooks/use-is-compact';
 import type { RoundController } from './round-controller';
 import type { Draft } from './use-draft';
 
-function GiveUpButton({ round, dispatch }: RoundController): ReactNode {
-  // A tap just after the silence timer would otherwise give up the next question unheard.
+function SkipAnswerButton({ round, dispatch }: RoundController): ReactNode {
+  // A tap just after the silence timer would otherwise skip the next question unheard.
   const isDisabled = round.typingReason === null && round.phase.name === 'asking';
 
   return (
@@ -44,7 +44,7 @@ function SecondaryButton(controller: RoundController): ReactNode {
       />
     );
   }
-  return <GiveUpButton {...controller} />;
+  return <SkipAnswerButton {...controller} />;
 }
 
 interface TurnActionsProps {
@@ -64,7 +64,7 @@ export function TurnActions({ controller, draft }: TurnActionsProps): ReactNode 
   if (round.phase.name === 'noSpeech') {
     return (
       <TileRow>
-        <GiveUpButton {...controller} />
+        <SkipAnswerButton {...controller} />
         <Button label="Try again" onPress={() => dispatch({ type: 'speechRequested' })} />
       </TileRow>
     );

@@ -1,11 +1,9 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, type ScrollView } from 'react-native';
+import { useState, type ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { LookupActions } from '@/components/LookupActions';
 import { Screen } from '@/components/Screen';
 import { UnknownAnswer } from '@/components/UnknownAnswer';
-import { isListening } from '@/domain/interview/round-state';
 
 import { AnswerArea } from './AnswerArea';
 import { HelpCard } from './HelpCard';
@@ -15,6 +13,7 @@ import type { RoundController } from './round-controller';
 import { RoundHeader } from './RoundHeader';
 import { TurnActions } from './TurnActions';
 import { useDraft } from './use-draft';
+import { useTurnScrolling } from './use-turn-scrolling';
 
 interface TurnViewProps {
   controller: RoundController;
@@ -23,27 +22,11 @@ interface TurnViewProps {
 
 export function TurnView({ controller, hasVideoFailed }: TurnViewProps): ReactNode {
   const { round, questions, dispatch } = controller;
-  const { turn, turnIndex, phase, helpLevel } = round;
-  const scrollRef = useRef<ScrollView>(null);
+  const { turn, phase } = round;
+  const scrollRef = useTurnScrolling(round);
   const [isTextHidden, setIsTextHidden] = useState(false);
   const draft = useDraft(controller);
   const header = <RoundHeader round={round} />;
-
-  // A small screen cannot show both the officer and the transcript, so it follows whoever speaks.
-  const showsAnswerArea = isListening(round) || phase.name === 'noSpeech' || helpLevel !== 'none';
-  useEffect(() => {
-    if (showsAnswerArea || Keyboard.isVisible()) {
-      scrollRef.current?.scrollToEnd();
-    } else {
-      scrollRef.current?.scrollTo({ y: 0 });
-    }
-  }, [showsAnswerArea, helpLevel, turnIndex]);
-
-  function keepInputVisible(): void {
-    if (Keyboard.isVisible()) {
-      scrollRef.current?.scrollToEnd();
-    }
-  }
 
   if (phase.name === 'offeringLookup') {
     return (
@@ -67,7 +50,6 @@ export function TurnView({ controller, hasVideoFailed }: TurnViewProps): ReactNo
       header={header}
       footer={<TurnActions controller={controller} draft={draft} />}
       scrollRef={scrollRef}
-      onResize={keepInputVisible}
     >
       <OfficerStage controller={controller} hasVideoFailed={hasVideoFailed} />
       <QuestionPrompt

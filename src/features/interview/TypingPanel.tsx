@@ -32,18 +32,27 @@ export function TypingPanel({
   const canSpeak =
     spokenMode !== 'typed' && (typingReason === 'userChoice' || typingReason === 'recognizerError');
   const isDenied = typingReason === 'permissionDenied';
+  const settingsLink = (
+    <TextButton role="link" label="Open settings" onPress={openSystemSettings} />
+  );
 
   return (
     <>
       {typingReason === 'recognizerError' && (
         <Notice kind="warning" message="We could not listen just now. Please type this answer." />
       )}
+      {typingReason === 'dictationDisabled' && (
+        <Notice
+          kind="warning"
+          message="To speak, turn on Dictation in your phone’s keyboard settings."
+        >
+          {settingsLink}
+        </Notice>
+      )}
       <Card variant="active" padding="small" fillsHeight>
         <Row justify="space-between" wraps>
           <Pill {...(isDenied ? DENIED_BADGE : TYPING_BADGE)} />
-          {isDenied && (
-            <TextButton role="link" label="Open settings" onPress={openSystemSettings} />
-          )}
+          {isDenied && settingsLink}
           {canSpeak && (
             <TextButton
               label="Speak instead"
@@ -80,7 +89,7 @@ const styles = StyleSheet.create({
   input: {
     ...textStyles.transcript,
     flexGrow: 1,
-    minHeight: sizes.gradeButton,
+    minHeight: sizes.touchTarget,
     padding: spacing.xs,
     textAlignVertical: 'top',
     // The card shows the focus.

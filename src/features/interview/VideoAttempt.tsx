@@ -10,10 +10,16 @@ const STALL_TIMEOUT_MS = 3000;
 interface VideoAttemptProps {
   videoUrl: string;
   onEnd: () => void;
+  onInterrupt: () => void;
   onStall: (cause: string) => void;
 }
 
-export function VideoAttempt({ videoUrl, onEnd, onStall }: VideoAttemptProps): ReactNode {
+export function VideoAttempt({
+  videoUrl,
+  onEnd,
+  onInterrupt,
+  onStall,
+}: VideoAttemptProps): ReactNode {
   const { services, audioSession } = useAppContext();
   const { mediaCache, VideoClip } = services;
   const [uri, setUri] = useState<string | null>(null);
@@ -52,6 +58,7 @@ export function VideoAttempt({ videoUrl, onEnd, onStall }: VideoAttemptProps): R
           onFirstFrame={() => setHasFirstFrame(true)}
           onProgress={countProgress}
           onEnd={onEnd}
+          onInterrupt={onInterrupt}
           onError={handleError}
         />
       )}

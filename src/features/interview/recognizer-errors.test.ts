@@ -94,6 +94,15 @@ describe('a recognizer that ends by itself', () => {
   });
 });
 
+describe('Dictation that is turned off', () => {
+  it('offers typing and names the setting', async () => {
+    await emitRecognizerError(services, 'dictationDisabled');
+
+    expect(screen.getByLabelText('Your answer')).toBeVisible();
+    expect(screen.getByText(/turn on Dictation/)).toBeVisible();
+  });
+});
+
 describe('a permission that is withdrawn during the round', () => {
   beforeEach(async () => {
     services.recognizer.availability = 'permissionDenied';

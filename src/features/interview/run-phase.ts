@@ -22,7 +22,7 @@ export async function runPhase(
 
   async function playUtterance(utterance: Utterance): Promise<RoundEvent> {
     const outcome = await audioSession.playUtterance(utterance, 'normal', signal);
-    // After a failure the round goes on, since the text is on screen.
+    // After a failure the round goes on, since the user can read the question.
     return { type: outcome === 'interrupted' ? 'paused' : 'playbackEnded' };
   }
 

@@ -21,7 +21,8 @@ function getErrorEvent(kind: RecognizerError['kind'], hasHeardWords: boolean): R
     case 'interrupted':
       return { type: 'paused' };
     case 'permissionDenied':
-      return { type: 'typingRequested', reason: 'permissionDenied' };
+    case 'dictationDisabled':
+      return { type: 'typingRequested', reason: kind };
     case 'languageMissing':
       return { type: 'typingRequested', reason: 'unavailable' };
     case 'failed':
@@ -45,8 +46,7 @@ export function useListening(
   const { phase, phaseId } = round;
   const { question } = round.turn;
   const isActive = isListening(round);
-  // The finalizing phase directly follows the listening phase whose words it still shows.
-  const listeningPhaseId = phase.name === 'finalizing' ? phaseId - 1 : phaseId;
+  const listeningPhaseId = phase.name === 'finalizing' ? phase.listeningPhaseId : phaseId;
   const transcript = heard.phaseId === listeningPhaseId ? heard.transcript : '';
   const hasStarted = useMemo(
     () => transcript !== '' && hasAnswerStarted(question, transcript),
@@ -59,7 +59,9 @@ export function useListening(
       return;
     }
     const endsSpeech =
-      kind === 'languageMissing' || (kind === 'failed' && round.hasRetriedRecognizer);
+      kind === 'languageMissing' ||
+      kind === 'dictationDisabled' ||
+      (kind === 'failed' && round.hasRetriedRecognizer);
     if (endsSpeech) {
       recordEvent('recognizerError', `${code} on question ${question.id}`);
     }

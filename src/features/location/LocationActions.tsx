@@ -15,7 +15,7 @@ interface LocationActionsProps {
 }
 
 export function LocationActions({
-  lookup: { phase, setPhase },
+  lookup: { phase, editAddress },
   onSubmit,
 }: LocationActionsProps): ReactNode {
   const navigation = useAppNavigation();
@@ -32,7 +32,7 @@ export function LocationActions({
   function renderMainButton(): ReactNode {
     switch (phase.name) {
       case 'saved':
-        return <Button label="Change" onPress={() => setPhase({ name: 'editing' })} />;
+        return <Button label="Change" onPress={editAddress} />;
       case 'found':
         return <Button label="Save" onPress={() => saveResidence(phase.residence)} />;
       case 'choosing':

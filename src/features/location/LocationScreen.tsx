@@ -4,7 +4,7 @@ import { Keyboard, View, type ScrollView } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 
 import { AddressForm } from './AddressForm';
 import { LocationActions } from './LocationActions';
@@ -12,9 +12,9 @@ import { LookupOutcome } from './LookupOutcome';
 import { useAddressForm } from './use-address-form';
 import { useDistrictLookup } from './use-district-lookup';
 
-export function LocationScreen({ navigation }: ScreenProps<'Location'>): ReactNode {
+export function LocationScreen({ navigation }: RootStackScreenProps<'Location'>): ReactNode {
   const lookup = useDistrictLookup();
-  const form = useAddressForm(() => lookup.setPhase({ name: 'editing' }));
+  const form = useAddressForm(lookup.editAddress);
   const scrollRef = useRef<ScrollView>(null);
   const phaseName = lookup.phase.name;
 

@@ -16,7 +16,7 @@ function explainNotFound(zipStates: string[]): string {
 }
 
 export function LookupOutcome({
-  lookup: { phase, setPhase },
+  lookup: { phase, chooseResidence },
 }: {
   lookup: LookupController;
 }): ReactNode {
@@ -28,9 +28,7 @@ export function LookupOutcome({
       return (
         <DistrictChoice
           candidates={phase.candidates}
-          onChoose={(district) =>
-            setPhase({ name: 'found', residence: { state: phase.state, district } })
-          }
+          onChoose={(district) => chooseResidence({ state: phase.state, district })}
         />
       );
     case 'notFound':

@@ -1,5 +1,5 @@
 import { TimeoutError, withTimeout } from 'es-toolkit';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Residence } from '@/domain/officeholders/location';
 import { useAppContext, useDiagnosticsStore, useLocationStore } from '@/hooks/app-context';
@@ -18,7 +18,9 @@ type LookupPhase =
 
 export interface LookupController {
   phase: LookupPhase;
-  setPhase: (phase: LookupPhase) => void;
+  /** Discards the result, and any lookup in progress. */
+  editAddress: () => void;
+  chooseResidence: (residence: Residence) => void;
   lookUpAddress: (address: Address) => Promise<void>;
 }
 
@@ -38,6 +40,7 @@ export function useDistrictLookup(): LookupController {
   const officeholders = useOfficeholders();
   const location = useLocationStore((state) => state.location);
   const recordEvent = useDiagnosticsStore((state) => state.recordEvent);
+  const latestRequestIdRef = useRef(0);
   const [phase, setPhase] = useState<LookupPhase>(
     location ? { name: 'saved', residence: location } : { name: 'editing' },
   );
@@ -60,14 +63,26 @@ export function useDistrictLookup(): LookupController {
   }
 
   async function lookUpAddress(address: Address): Promise<void> {
-    const searchingPhase: LookupPhase = { name: 'searching' };
-    setPhase(searchingPhase);
+    latestRequestIdRef.current += 1;
+    const requestId = latestRequestIdRef.current;
+    setPhase({ name: 'searching' });
     const resultPhase = await withTimeout(() => findResultPhase(address), LOOKUP_TIMEOUT_MS).catch(
       handleFailure,
     );
-    // An edit during the lookup changes the phase, and makes this result obsolete.
-    setPhase((currentPhase) => (currentPhase === searchingPhase ? resultPhase : currentPhase));
+    if (requestId === latestRequestIdRef.current) {
+      setPhase(resultPhase);
+    }
   }
 
-  return { phase, setPhase, lookUpAddress };
+  function editAddress(): void {
+    latestRequestIdRef.current += 1;
+    setPhase({ name: 'editing' });
+  }
+
+  return {
+    phase,
+    editAddress,
+    lookUpAddress,
+    chooseResidence: (residence) => setPhase({ name: 'found', residence }),
+  };
 }

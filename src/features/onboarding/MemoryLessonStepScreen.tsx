@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { GradeTile } from '@/components/GradeTile';
 import { Row } from '@/components/Row';
 import { GRADES, type Grade } from '@/domain/scheduling/card-state';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 
 import { OnboardingStep } from './OnboardingStep';
 
@@ -20,7 +20,9 @@ const GRADE_LESSONS: Record<Grade, { meaning: string; effect: string }> = {
   easy: { meaning: 'I knew it right away', effect: 'In 4 days, then much later' },
 };
 
-export function MemoryLessonStepScreen({ navigation }: ScreenProps<'MemoryLessonStep'>): ReactNode {
+export function MemoryLessonStepScreen({
+  navigation,
+}: RootStackScreenProps<'MemoryLessonStep'>): ReactNode {
   const { fontScale } = useWindowDimensions();
 
   return (

@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { TestVersionOptions } from '@/components/TestVersionOptions';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 
 import { OnboardingStep } from './OnboardingStep';
 
-export function TestVersionStepScreen({ navigation }: ScreenProps<'TestVersionStep'>): ReactNode {
+export function TestVersionStepScreen({
+  navigation,
+}: RootStackScreenProps<'TestVersionStep'>): ReactNode {
   return (
     <OnboardingStep
       stepNumber={1}

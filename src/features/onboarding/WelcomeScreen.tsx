@@ -10,11 +10,11 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { useIsCompact } from '@/hooks/use-is-compact';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 
-export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+export function WelcomeScreen({ navigation }: RootStackScreenProps<'Welcome'>): ReactNode {
   const isCompact = useIsCompact();
 
   return (

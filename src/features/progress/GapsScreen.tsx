@@ -12,11 +12,11 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { useInterviewStore } from '@/hooks/app-context';
 import { useTestVersion } from '@/hooks/use-test-version';
 import { formatCount } from '@/lib/format';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 
 import { useGaps } from './use-gaps';
 
-export function GapsScreen({ navigation }: ScreenProps<'Gaps'>): ReactNode {
+export function GapsScreen({ navigation }: RootStackScreenProps<'Gaps'>): ReactNode {
   const gaps = useGaps();
   const testVersion = useTestVersion();
   const loadRecord = useInterviewStore((state) => state.loadRecord);

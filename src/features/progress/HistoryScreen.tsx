@@ -6,11 +6,11 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useInterviewStore } from '@/hooks/app-context';
 import { formatCount } from '@/lib/format';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 
 import { InterviewRow } from './InterviewRow';
 
-export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactNode {
+export function HistoryScreen({ navigation }: RootStackScreenProps<'History'>): ReactNode {
   const interviews = useInterviewStore((state) => state.history.listed);
   const header = (
     <ScreenHeader title="All interviews" onBack={() => navigation.goBack()}>

@@ -19,7 +19,7 @@ import { useDeck } from '@/hooks/use-deck';
 import { useNow } from '@/hooks/use-now';
 import { usePrefetch } from '@/hooks/use-prefetch';
 import { formatLongDate } from '@/lib/format';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 
 import { formatDueStatus } from './format-due-status';
 
@@ -51,7 +51,7 @@ function CardProgress({ entry }: { entry: DeckEntry }): ReactNode {
 export function QuestionDetailScreen({
   navigation,
   route,
-}: ScreenProps<'QuestionDetail'>): ReactNode {
+}: RootStackScreenProps<'QuestionDetail'>): ReactNode {
   const { questionId, testVersion } = route.params;
   const entry = useDeck(testVersion).entries.find(({ question }) => question.id === questionId);
   if (!entry) {

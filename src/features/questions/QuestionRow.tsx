@@ -6,10 +6,10 @@ import { Control } from '@/components/Control';
 import { GradePill } from '@/components/GradePill';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
-import type { DeckEntry } from '@/domain/scheduling/deck';
+import { getCardStatus, type DeckEntry } from '@/domain/scheduling/deck';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useNow } from '@/hooks/use-now';
-import { colors } from '@/theme/colors';
+import { colors, GRADE_TONES } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 
 import { formatDueStatus } from './format-due-status';
@@ -21,7 +21,7 @@ export function QuestionRow({ entry }: { entry: DeckEntry }): ReactNode {
 
   return (
     <Control
-      label={`${number}. ${text} ${dueStatus}`}
+      label={`${number}. ${text} ${GRADE_TONES[getCardStatus(entry)].label}. ${dueStatus}`}
       onPress={() => navigation.navigate('QuestionDetail', { questionId, testVersion })}
       style={styles.row}
     >

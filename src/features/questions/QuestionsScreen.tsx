@@ -19,8 +19,8 @@ export function QuestionsScreen(): ReactNode {
   const testVersion = useTestVersion();
   const [query, setQuery] = useState('');
   const [statusFilter, setStatusFilter] = useState<StatusFilter>('all');
-  // Deferring keeps the list out of the frame of a keystroke, or of a grade given in Study.
-  const deck = useDeferredValue(useDeck(testVersion));
+  const deck = useDeck(testVersion);
+  // Deferring keeps the list out of the frame of a keystroke.
   const deferredQuery = useDeferredValue(query);
 
   const entries = useMemo(() => {

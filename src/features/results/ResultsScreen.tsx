@@ -5,12 +5,12 @@ import { EmptyState } from '@/components/EmptyState';
 import { LoadingIndicator } from '@/components/LoadingIndicator';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 
 import { RoundResults } from './RoundResults';
 import { useInterviewRecord } from './use-interview-record';
 
-export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>): ReactNode {
+export function ResultsScreen({ navigation, route }: RootStackScreenProps<'Results'>): ReactNode {
   const { interviewId, followsRound = false } = route.params;
   const { record, readStatus, retryRead } = useInterviewRecord(interviewId);
 

@@ -9,9 +9,9 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Stack } from '@/components/Stack';
-import { OFFICIAL_PAGES } from '@/domain/officeholders/official-pages';
+import { USCIS_TEST_UPDATES } from '@/domain/officeholders/official-pages';
 import { useAppContext } from '@/hooks/app-context';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 import { colors } from '@/theme/colors';
 
 import { DATA_CREDITS, SOFTWARE_CREDITS, type Credit } from './credits';
@@ -27,7 +27,7 @@ function CreditList({ credits }: { credits: Credit[] }): ReactNode {
   );
 }
 
-export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
+export function AboutScreen({ navigation }: RootStackScreenProps<'About'>): ReactNode {
   const { appVersion } = useAppContext().services;
 
   return (
@@ -46,7 +46,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
             gives no legal advice. Passing here does not promise that you pass the real test.
           </AppText>
           <AppText>Names change after elections. Check them before your interview.</AppText>
-          <ExternalLink label="Test updates on uscis.gov" url={OFFICIAL_PAGES.president.url} />
+          <ExternalLink label="Test updates on uscis.gov" url={USCIS_TEST_UPDATES.url} />
         </Card>
       </Section>
       <Section title="Privacy">

@@ -14,7 +14,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { TileRow } from '@/components/TileRow';
 import type { DiagnosticEvent } from '@/domain/diagnostics/diagnostic-event';
 import { useAppContext, useDiagnosticsStore, useSettingsStore } from '@/hooks/app-context';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 
 const KIND_DESCRIPTIONS = {
   videoStall: { title: 'Video stopped', illustration: 'video' },
@@ -41,7 +41,7 @@ function formatReport(events: DiagnosticEvent[], appVersion: string): string {
   return [`Civics Aloud ${appVersion} on ${Platform.OS} ${Platform.Version}`, ...lines].join('\n');
 }
 
-export function DiagnosticsScreen({ navigation }: ScreenProps<'Diagnostics'>): ReactNode {
+export function DiagnosticsScreen({ navigation }: RootStackScreenProps<'Diagnostics'>): ReactNode {
   const { appVersion } = useAppContext().services;
   const events = useDiagnosticsStore((state) => state.events);
   const clearEvents = useDiagnosticsStore((state) => state.clearEvents);

@@ -47,7 +47,7 @@ export function PrivacySection(): ReactNode {
           leading={<RowIcon name="trash" color={colors.danger} />}
           title="Delete all data"
           titleColor={colors.danger}
-          trailing={false}
+          hasChevron={false}
           onPress={() => setIsDeleteDialogOpen(true)}
         />
       </RowGroup>

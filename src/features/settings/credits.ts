@@ -34,7 +34,7 @@ export const SOFTWARE_CREDITS: Credit[] = [
   { title: 'SIL Open Font License 1.1', text: 'Nunito, by The Nunito Project Authors.' },
   {
     title: 'MIT License',
-    text: 'React, React Native, Expo, React Navigation, Ionicons, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, SVG, FlashList, Bottom Sheet, Calendars, Async Storage, expo-speech-recognition, React Native AI, react-error-boundary, Zustand, Zod, date-fns, es-toolkit, Nano ID, stemmer, double-metaphone and number-to-words.',
+    text: 'React, React Native, Expo, React Navigation, Ionicons, Reanimated, Worklets, Gesture Handler, Screens, Safe Area Context, SVG, FlashList, Bottom Sheet, Calendars, Async Storage, expo-speech-recognition, React Native AI, react-error-boundary, Zustand, Zod, date-fns, es-toolkit, Nano ID, Faker, stemmer, double-metaphone and number-to-words.',
   },
   { title: 'BSD 2-Clause License', text: 'damerau-levenshtein.' },
   {

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { useScrollOverflow } from '@/hooks/use-scroll-overflow';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 
@@ -14,16 +15,14 @@ function isAtEnd({ contentOffset, layoutMeasurement, contentSize }: NativeScroll
 
 /** Scrolls inside the flashcard. A fade with an arrow shows that more content is below. */
 export function CardScroller({ children }: { children: ReactNode }): ReactNode {
-  const [viewportHeight, setViewportHeight] = useState(Infinity);
-  const [contentHeight, setContentHeight] = useState(0);
+  const { overflows, measurementProps } = useScrollOverflow(CONTENT_PADDING);
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
-  const hasMoreBelow = contentHeight > viewportHeight + CONTENT_PADDING && !hasReachedEnd;
+  const hasMoreBelow = overflows && !hasReachedEnd;
 
   return (
     <>
       <ScrollView
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        {...measurementProps}
         onScroll={({ nativeEvent }) => setHasReachedEnd(isAtEnd(nativeEvent))}
         scrollEventThrottle={16}
         contentContainerStyle={styles.content}

@@ -23,8 +23,7 @@ export function ForecastCard({ deck }: { deck: Deck }): ReactNode {
   const now = useNow();
   const forecast = buildForecast(deck, now);
   const maxDueCount = Math.max(1, ...forecast.map((day) => day.dueCount));
-  const pendingDueTimes = getPendingDueTimes(getGradableCards(deck), getLocalDay(now));
-  const [nextDueAt] = pendingDueTimes;
+  const [nextDueAt] = getPendingDueTimes(getGradableCards(deck), getLocalDay(now));
 
   return (
     <Card>
@@ -34,7 +33,7 @@ export function ForecastCard({ deck }: { deck: Deck }): ReactNode {
         </AppText>
         {nextDueAt !== undefined && (
           <Pill
-            label={`${pendingDueTimes.length} back ${formatTimeUntil(nextDueAt, now)}`}
+            label={`Next card ${formatTimeUntil(nextDueAt, now)}`}
             tone={tones.error}
             icon="time"
           />

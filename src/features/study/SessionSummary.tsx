@@ -2,7 +2,6 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
 import { GradeTile } from '@/components/GradeTile';
 import { Mascot } from '@/components/Mascot';
 import { Stack } from '@/components/Stack';
@@ -11,14 +10,13 @@ import { GRADES } from '@/domain/scheduling/card-state';
 import type { Deck } from '@/domain/scheduling/deck';
 import type { SessionState } from '@/domain/scheduling/session-reducer';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import { formatCount } from '@/lib/format';
 
 import { ForecastCard } from './ForecastCard';
 import { UnansweredCards } from './UnansweredCards';
 
-function formatEffort({ reviews, startedAt }: SessionState): string {
+function formatSessionTotals({ reviews, startedAt }: SessionState): string {
   const lastReview = reviews.at(-1);
   if (!lastReview) {
     return 'No cards are due right now.';
@@ -47,7 +45,7 @@ export function SessionSummary({
         <AppText role="heading" variant="title" isCentered>
           All caught up
         </AppText>
-        <AppText isCentered>{formatEffort(session)}</AppText>
+        <AppText isCentered>{formatSessionTotals(session)}</AppText>
       </Stack>
       {reviews.length > 0 && (
         <TileRow>
@@ -66,21 +64,6 @@ export function SessionSummary({
       )}
       <ForecastCard deck={deck} />
       <UnansweredCards deck={deck} />
-    </>
-  );
-}
-
-export function SummaryActions({ onStudyAhead }: { onStudyAhead: () => void }): ReactNode {
-  const navigation = useAppNavigation();
-
-  return (
-    <>
-      <Button label="Study ahead" onPress={onStudyAhead} />
-      <Button
-        label="Back to Home"
-        variant="secondary"
-        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-      />
     </>
   );
 }

@@ -2,18 +2,19 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { usePrefetch } from '@/hooks/use-prefetch';
-import type { ScreenProps } from '@/lib/routes';
+import type { RootStackScreenProps } from '@/lib/routes';
 
 import { CardActions } from './CardActions';
 import { Flashcard } from './Flashcard';
 import { Invitation } from './Invitation';
-import { SessionSummary, SummaryActions } from './SessionSummary';
+import { SessionSummary } from './SessionSummary';
 import { StudyHeader } from './StudyHeader';
+import { SummaryActions } from './SummaryActions';
 import { useStudySession } from './use-study-session';
 
 const PREFETCHED_CARD_COUNT = 3;
 
-export function StudyScreen({ route }: ScreenProps<'Study'>): ReactNode {
+export function StudyScreen({ route }: RootStackScreenProps<'Study'>): ReactNode {
   const { testVersion, startsAhead = false } = route.params;
   const controller = useStudySession(testVersion, startsAhead);
   const { session, queue, dispatch } = controller;

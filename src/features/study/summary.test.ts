@@ -32,7 +32,7 @@ describe('a card graded Again', () => {
 
     await gradeCards('Again');
 
-    expect(screen.getByText('1 back in 10 min')).toBeVisible();
+    expect(screen.getByText('Next card in 10 min')).toBeVisible();
   });
 
   it('returns when the countdown ends', async () => {
@@ -40,7 +40,7 @@ describe('a card graded Again', () => {
     await gradeCards('Again');
 
     await advanceTime(10 * millisecondsInMinute - millisecondsInSecond);
-    expect(screen.getByText('1 back in 1 min')).toBeVisible();
+    expect(screen.getByText('Next card in 1 min')).toBeVisible();
     await advanceTime(millisecondsInSecond);
 
     expectQuestion(1);

@@ -1,5 +1,5 @@
 import { withTimeout } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { createCoachingNote } from '@/domain/grading/coaching-note';
 import { countAnswers } from '@/domain/grading/count-answers';

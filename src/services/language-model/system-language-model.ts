@@ -1,7 +1,7 @@
 import type * as AppleLibrary from '@react-native-ai/apple';
 import { uniq } from 'es-toolkit';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { LanguageModel, MeaningRequest } from './language-model';
 

@@ -155,7 +155,7 @@ describe('ending without stop', () => {
     ['no-speech', 'noSpeech'],
     ['speech-timeout', 'noSpeech'],
     ['not-allowed', 'permissionDenied'],
-    ['service-not-allowed', 'permissionDenied'],
+    ['service-not-allowed', 'dictationDisabled'],
     ['language-not-supported', 'languageMissing'],
     ['interrupted', 'interrupted'],
     ['busy', 'failed'],

@@ -20,7 +20,7 @@ const ERROR_KINDS: Partial<Record<ExpoSpeechRecognitionErrorCode, RecognizerErro
   'no-speech': 'noSpeech',
   'speech-timeout': 'noSpeech',
   'not-allowed': 'permissionDenied',
-  'service-not-allowed': 'permissionDenied',
+  'service-not-allowed': 'dictationDisabled',
   'language-not-supported': 'languageMissing',
   interrupted: 'interrupted',
 };

@@ -7,7 +7,13 @@ export type RecognizerAvailability =
   'available' | 'permissionRequired' | 'permissionDenied' | 'languageMissing' | 'unsupported';
 
 export interface RecognizerError {
-  kind: 'noSpeech' | 'permissionDenied' | 'languageMissing' | 'interrupted' | 'failed';
+  kind:
+    | 'noSpeech'
+    | 'permissionDenied'
+    | 'dictationDisabled'
+    | 'languageMissing'
+    | 'interrupted'
+    | 'failed';
   /** The library's error code, for diagnostics. */
   code: string;
 }

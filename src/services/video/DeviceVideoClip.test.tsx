@@ -7,6 +7,8 @@ import { DeviceVideoClip } from './DeviceVideoClip';
 
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 
+jest.useFakeTimers();
+
 function renderClip() {
   const emitter = new EventEmitter();
   const player = {
@@ -26,6 +28,7 @@ function renderClip() {
     onFirstFrame: jest.fn(),
     onProgress: jest.fn(),
     onEnd: jest.fn(),
+    onInterrupt: jest.fn(),
     onError: jest.fn(),
   };
   render(<DeviceVideoClip uri="file:///clip.mp4" {...callbacks} />);
@@ -111,6 +114,32 @@ describe('DeviceVideoClip', () => {
     emitEvent('playingChange', { isPlaying: false });
 
     expect(onEnd).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['reports a pause by the system as an interruption', 'readyToPlay', 1],
+    ['does not report buffering as an interruption', 'loading', 0],
+  ])('%s', (_title, status, expectedCallCount) => {
+    const { player, emitEvent, onInterrupt } = renderPlayingClip();
+    emitEvent('timeUpdate', { currentTime: 0.25 });
+
+    Object.assign(player, { status });
+    emitEvent('playingChange', { isPlaying: false });
+    jest.advanceTimersByTime(500);
+
+    expect(onInterrupt).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  it('does not report the stop before playToEnd as an interruption', () => {
+    const { player, emitEvent, onInterrupt } = renderPlayingClip();
+    emitEvent('timeUpdate', { currentTime: 0.25 });
+
+    Object.assign(player, { status: 'readyToPlay' });
+    emitEvent('playingChange', { isPlaying: false });
+    emitEvent('playToEnd');
+    jest.advanceTimersByTime(500);
+
+    expect(onInterrupt).not.toHaveBeenCalled();
   });
 
   it('ends when the player stops after playToEnd', () => {

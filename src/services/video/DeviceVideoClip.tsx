@@ -13,6 +13,8 @@ import { StyleSheet } from 'react-native';
 import type { VideoClipProps } from './video-clip';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
+/** The player also stops just before `playToEnd`, so only a longer pause is an interruption. */
+const INTERRUPTION_DELAY_MS = 500;
 
 /** Returns the function that disables the updates again. */
 function enableTimeUpdates(player: VideoPlayer): () => void {
@@ -27,6 +29,7 @@ export function DeviceVideoClip({
   onFirstFrame,
   onProgress,
   onEnd,
+  onInterrupt,
   onError,
 }: VideoClipProps): ReactElement {
   const player = useVideoPlayer(uri);
@@ -77,6 +80,20 @@ export function DeviceVideoClip({
       reportEnd();
     }
   }, [hasEnded]);
+
+  const reportPause = useEffectEvent(() => {
+    // A player that waits for data has the status `loading`, and the caller treats that as a stall.
+    if (positionSecondsRef.current > 0 && player.status === 'readyToPlay') {
+      onInterrupt();
+    }
+  });
+  useEffect(() => {
+    if (isPlaying || hasReachedEnd) {
+      return undefined;
+    }
+    const timer = setTimeout(() => reportPause(), INTERRUPTION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isPlaying, hasReachedEnd]);
 
   return (
     <VideoView

@@ -7,5 +7,7 @@ export interface VideoClipProps {
   onProgress: () => void;
   /** Called at most once, after playback reached the end and the player stopped. */
   onEnd: () => void;
+  /** Called when the system pauses playback, as for a call or removed headphones. */
+  onInterrupt: () => void;
   onError: () => void;
 }

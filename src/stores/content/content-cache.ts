@@ -1,5 +1,5 @@
 import { attemptAsync } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { timestampSchema } from '@/domain/calendar/calendar-date';
 import type { KeyValueStorage } from '@/services/storage/key-value-storage';

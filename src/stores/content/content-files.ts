@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 import { getCalendarDate } from '@/domain/calendar/calendar-date';
 import {

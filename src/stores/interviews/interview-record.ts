@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { interviewSchema, type Interview } from '@/domain/interview/interview';
 import {

@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { KeyValueStorage, StorageEntry } from '@/services/storage/key-value-storage';
 

@@ -1,5 +1,5 @@
 import { attempt, isPlainObject, omitBy } from 'es-toolkit';
-import type { z } from 'zod';
+import type { z } from 'zod/v4';
 
 import type { Database } from './database';
 import { createQuarantineKey } from './quarantine';
