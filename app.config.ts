@@ -66,7 +66,8 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       {
         image: resolveProjectPath('assets/app/splash.png'),
-        imageWidth: 200,
+        // Android masks the image to a circle of 192 dp.
+        imageWidth: 160,
         backgroundColor: BACKGROUND_COLOR,
       },
     ],

@@ -90,6 +90,11 @@ function measureContent(
 export function createYogaNode(layoutNode: LayoutNode, createNode: () => Node): Node {
   const node = createNode();
   applyStyle(node, layoutNode.style);
+  if (layoutNode.style.position === 'fixed') {
+    // This is a Modal, which the platform sizes to the window.
+    node.setWidth(layoutNode.width);
+    node.setHeight(layoutNode.height);
+  }
   if (layoutNode.content) {
     node.setMeasureFunc((availableWidth, widthMode) =>
       measureContent(layoutNode, availableWidth, widthMode),

@@ -17,6 +17,11 @@ test('spoken interview', async ({ app, capture }) => {
   await app.tap('Skip');
   await app.expectText('We didn’t hear an answer');
   await capture('interview-05-no-speech');
+  await app.tap('Try again');
+  await app.sayAnswer('um');
+  await app.control('raiseRecognizerError', 'dictationDisabled');
+  await capture('interview-14-dictation-off');
+  await app.tap('Speak instead');
   await app.tap('I don’t know');
   await capture('interview-06-longest-question');
   await app.tap('Close');
@@ -58,6 +63,8 @@ test('typed interview', async ({ app, capture }) => {
     await app.typeAnswer(await app.readCorrectAnswer());
   }
   await capture('results-passed');
+  await app.tap('I said this right');
+  await capture('results-marked-right');
   await app.tap('Add gaps to Study');
   await capture('results-passed-end', { scrollsToEnd: true });
 });

@@ -68,7 +68,9 @@ test('study card states', async ({ app, capture }) => {
   await app.control('replaceData', { studyDayCount: 30, daysUntilInterview: 0 });
   await capture('home-interview-day');
   await app.tap('Start studying');
-
+  while (!(await app.findText('Extra practice').isVisible())) {
+    await gradeCards(app, 1);
+  }
   await app.tap('Reveal answer');
   await capture('study-9-extra-practice');
 });

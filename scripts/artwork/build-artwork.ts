@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp, { type Sharp } from 'sharp';
 
@@ -12,13 +12,16 @@ const APP_IMAGE_DIRECTORY = 'assets/app';
 const BASE_SIZES = { 'icon-': 48, 'mascot-': 200 };
 const SCALE_SUFFIXES = ['', '@2x', '@3x'];
 const APP_IMAGE_SIZE_PX = 1024;
+const ICON_VIEW_BOX = 'viewBox="0 0 240 240"';
 /** Android masks an adaptive icon to its central two thirds. */
-const ADAPTIVE_ICON_MARGIN_PX = 170;
+const ADAPTIVE_ICON_VIEW_BOX = 'viewBox="-60 -60 360 360"';
 
-function renderSvg(name: string, sizePx: number): Sharp {
-  return sharp(path.join(SOURCE_DIRECTORY, `${name}.svg`))
-    .resize(sizePx)
-    .png({ compressionLevel: 9 });
+function readSvg(name: string): string {
+  return readFileSync(path.join(SOURCE_DIRECTORY, `${name}.svg`), 'utf8');
+}
+
+function renderSvg(svg: string, sizePx: number): Sharp {
+  return sharp(Buffer.from(svg)).resize(sizePx).png({ compressionLevel: 9 });
 }
 
 async function renderArtwork(): Promise<void> {
@@ -27,27 +30,22 @@ async function renderArtwork(): Promise<void> {
     for (const name of names.filter((candidate) => candidate.startsWith(prefix))) {
       for (const [index, suffix] of SCALE_SUFFIXES.entries()) {
         const outputPath = path.join(ARTWORK_DIRECTORY, `${name}${suffix}.png`);
-        await renderSvg(name, baseSize * (index + 1)).toFile(outputPath);
+        await renderSvg(readSvg(name), baseSize * (index + 1)).toFile(outputPath);
       }
     }
   }
 }
 
 async function renderAppImages(): Promise<void> {
+  const iconSvg = readSvg('app-icon');
   // The App Store rejects an icon that has an alpha channel.
-  await renderSvg('app-icon', APP_IMAGE_SIZE_PX)
+  await renderSvg(iconSvg, APP_IMAGE_SIZE_PX)
     .removeAlpha()
     .toFile(path.join(APP_IMAGE_DIRECTORY, 'icon.png'));
-  await renderSvg('app-icon', APP_IMAGE_SIZE_PX - 2 * ADAPTIVE_ICON_MARGIN_PX)
-    .extend({
-      top: ADAPTIVE_ICON_MARGIN_PX,
-      bottom: ADAPTIVE_ICON_MARGIN_PX,
-      left: ADAPTIVE_ICON_MARGIN_PX,
-      right: ADAPTIVE_ICON_MARGIN_PX,
-      extendWith: 'copy',
-    })
-    .toFile(path.join(APP_IMAGE_DIRECTORY, 'adaptive-icon-foreground.png'));
-  await renderSvg('mascot-welcome', APP_IMAGE_SIZE_PX).toFile(
+  await renderSvg(iconSvg.replace(ICON_VIEW_BOX, ADAPTIVE_ICON_VIEW_BOX), APP_IMAGE_SIZE_PX).toFile(
+    path.join(APP_IMAGE_DIRECTORY, 'adaptive-icon-foreground.png'),
+  );
+  await renderSvg(readSvg('mascot-welcome'), APP_IMAGE_SIZE_PX).toFile(
     path.join(APP_IMAGE_DIRECTORY, 'splash.png'),
   );
 }

@@ -4,7 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ResolvedQuestion } from '@/domain/questions/resolved-question';
 import { createAnswerUtterance } from '@/domain/questions/utterance';
+import { useFontScale } from '@/hooks/use-font-scale';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { colors } from '@/theme/colors';
+import { textStyles } from '@/theme/typography';
 
 import { AnswerText } from './AnswerText';
 import { AppText } from './AppText';
@@ -25,6 +28,9 @@ function formatInstruction({ answers, requiredCount }: ResolvedQuestion): string
 /** The accepted answers of a question whose answer is known, with their audio. */
 export function AnswerList({ question }: { question: ResolvedQuestion }): ReactNode {
   const { answers, answerAudioUrl, note, dynamicKind } = question;
+  const isProminent = !useIsCompact() && answers.length === 1;
+  const variant = isProminent ? 'heading' : 'answer';
+  const lineHeight = textStyles[variant].lineHeight * useFontScale();
   const isDynamic = dynamicKind !== 'none';
 
   return (
@@ -35,14 +41,14 @@ export function AnswerList({ question }: { question: ResolvedQuestion }): ReactN
       </Row>
       {answers.map((answer) => (
         <Row key={answer} align="flex-start">
-          <View style={styles.bullet}>
+          <View style={[styles.bullet, { height: lineHeight }]}>
             <Icon name="checkmark-circle" size={22} color={colors.primary} />
           </View>
-          <AnswerText answer={answer} variant="answer" />
+          <AnswerText answer={answer} variant={variant} />
         </Row>
       ))}
       {answers.some((answer) => answer.includes('(')) && (
-        <AppText variant="caption">You don’t have to say the words in ( ).</AppText>
+        <AppText variant="caption">You can skip the gray words.</AppText>
       )}
       {/* The note of a dynamic question is already applied to its answers. */}
       {!isDynamic && note !== null && <AppText variant="caption">{note}</AppText>}
@@ -52,5 +58,5 @@ export function AnswerList({ question }: { question: ResolvedQuestion }): ReactN
 }
 
 const styles = StyleSheet.create({
-  bullet: { paddingTop: 1 },
+  bullet: { justifyContent: 'center' },
 });

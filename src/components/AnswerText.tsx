@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 
 interface AnswerTextProps {
   answer: string;
-  variant: 'answer' | 'strong';
+  variant: 'heading' | 'answer' | 'strong';
 }
 
 /** An official answer with its optional words set lighter. */

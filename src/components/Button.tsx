@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { BUTTON_COLORS } from '@/theme/colors';
 import { radius, sizes, spacing } from '@/theme/layout';
 
@@ -26,6 +27,7 @@ export function Button({
   isDisabled = false,
   isLoading = false,
 }: ButtonProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const buttonColors = BUTTON_COLORS[isDisabled ? 'disabled' : variant];
 
   return (
@@ -46,7 +48,12 @@ export function Button({
         >
           {isLoading && <ActivityIndicator color={buttonColors.text} />}
           {icon && <Icon name={icon} size={20} color={buttonColors.text} />}
-          <AppText variant="button" color={buttonColors.text} isCentered>
+          <AppText
+            variant="button"
+            color={buttonColors.text}
+            isCentered
+            style={isNarrow && styles.narrowLabel}
+          >
             {label}
           </AppText>
         </RaisedSurface>
@@ -57,6 +64,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   control: { minHeight: sizes.mainButton },
+  narrowLabel: { fontSize: 15, letterSpacing: 0.2 },
   face: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -39,7 +39,7 @@ export function InterviewDateSheet({ onClose }: { onClose: () => void }): ReactN
     <Sheet title="Your interview date" footer={actions} onClose={onClose}>
       <InterviewCalendar selectedDate={selectedDate} onSelect={setSelectedDate} />
       <AppText variant="caption" isCentered>
-        We plan your cards so that you see them all in time.
+        You will see every question before your interview.
       </AppText>
     </Sheet>
   );

@@ -16,7 +16,7 @@ const NOTICES: Partial<Record<PurchaseStatus, { kind: NoticeKind; message: strin
   },
   buyFailed: {
     kind: 'error',
-    message: 'The purchase did not go through. Check your internet and try again.',
+    message: 'The payment did not work. Check your internet and try again.',
   },
   restoreFailed: {
     kind: 'error',

@@ -8,10 +8,7 @@ import { TextButton } from './TextButton';
 
 function MicrophoneDeniedNotice(): ReactNode {
   return (
-    <Notice
-      kind="warning"
-      message="The microphone or dictation is off, so please type your answers. To speak, turn it on in your phone’s settings."
-    >
+    <Notice kind="warning" message="The microphone is off. Turn it on, or type your answers.">
       <TextButton
         role="link"
         icon="settings-outline"
@@ -41,7 +38,7 @@ export function SpeechNotice({ availability, downloadLanguage }: SpeechAvailabil
           message={
             hasRequestedDownload
               ? 'The download can take a few minutes on Wi-Fi. Until it ends, you type your answers.'
-              : 'To understand you without the internet, this phone must download English. Until then, you type your answers.'
+              : 'To speak, download English for this phone. Until then, please type.'
           }
         >
           <TextButton icon="download-outline" label="Download English" onPress={requestDownload} />
@@ -51,7 +48,7 @@ export function SpeechNotice({ availability, downloadLanguage }: SpeechAvailabil
       return (
         <Notice
           kind="info"
-          message="This phone can’t understand speech without sending your voice away. To keep it private, you type your answers."
+          message="This phone can’t keep your voice private, so please type your answers."
         />
       );
     default:

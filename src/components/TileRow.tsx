@@ -2,6 +2,8 @@ import { chunk } from 'es-toolkit';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useFontScale } from '@/hooks/use-font-scale';
+
 import { Row } from './Row';
 import { Stack } from './Stack';
 
@@ -10,7 +12,8 @@ const MIN_WINDOW_WIDTH = 280;
 
 /** Gives its children equal widths. When large text needs more room, it halves the columns. */
 export function TileRow({ children }: { children: ReactNode }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const tiles = Children.toArray(children);
   const fitsOneRow = width >= MIN_WINDOW_WIDTH * fontScale;
   const columnCount = fitsOneRow ? tiles.length : Math.floor(tiles.length / 2);

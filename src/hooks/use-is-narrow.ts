@@ -1,9 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from './use-font-scale';
+
 const NARROW_WIDTH = 360;
 
 /** True on a narrow screen or with large text, where a row has little room for artwork. */
 export function useIsNarrow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / Math.max(1, fontScale) < NARROW_WIDTH;
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
+  return width / fontScale < NARROW_WIDTH;
 }

@@ -1,16 +1,19 @@
 import { getCalendarDate } from '@/domain/calendar/calendar-date';
 import {
+  createLearningCard,
   createReviewCard,
   createTestDeck,
   NOW,
   parseLocalTime,
+  repeatEntry,
+  UNSEEN,
   type EntryOptions,
 } from '@test/deck-fixtures';
 
 import { buildForecast } from './forecast';
 
-function listDueCounts(entries: EntryOptions[]) {
-  return buildForecast(createTestDeck(entries), NOW).map((day) => day.dueCount);
+function listDueCounts(entries: EntryOptions[], interviewDate: string | null = null) {
+  return buildForecast(createTestDeck(entries, interviewDate), NOW).map((day) => day.dueCount);
 }
 
 function createDueEntry(localTime: string) {
@@ -21,7 +24,7 @@ describe('buildForecast', () => {
   it('starts tomorrow', () => {
     const [firstDay] = buildForecast(createTestDeck([]), NOW);
 
-    expect(getCalendarDate(firstDay.startsAt)).toBe('2027-01-10');
+    expect(getCalendarDate(firstDay.studyAt)).toBe('2027-01-10');
   });
 
   it('counts the cards due on each of 7 days', () => {
@@ -32,8 +35,19 @@ describe('buildForecast', () => {
     expect(listDueCounts(entries)).toEqual([2, 0, 0, 0, 0, 0, 1]);
   });
 
+  it('counts a learning card tomorrow and on each return', () => {
+    expect(listDueCounts([{ card: createLearningCard() }])).toEqual([1, 1, 0, 1, 0, 0, 0]);
+  });
+
+  it("counts each day's new cards and their returns", () => {
+    expect(listDueCounts(repeatEntry(30, UNSEEN))).toEqual([25, 30, 5, 25, 5, 0, 0]);
+  });
+
+  it('counts 20 cards on the interview day', () => {
+    expect(listDueCounts(repeatEntry(30, UNSEEN), '2027-01-10')[0]).toBe(20);
+  });
+
   it.each([
-    ['is due today', createDueEntry('2027-01-09T23:59')],
     ['is due in 8 days', createDueEntry('2027-01-17T00:00')],
     [
       'has no known answer',

@@ -147,3 +147,21 @@ describe('buildStudyAheadBatch', () => {
     expect(listNumbers(buildStudyAheadBatch(deck))).toEqual([1, 2]);
   });
 });
+
+describe('an unseen card without an answer that Study has passed', () => {
+  const laterEntry = {
+    card: createFutureCard({ introducedAt: parseLocalTime('2027-01-08T10:00') }),
+  };
+
+  it('is not offered again while its name is unknown', () => {
+    expect(
+      listQueueNumbers(createTestDeck([{ answerStatus: 'unknown' }, laterEntry, UNSEEN])),
+    ).toEqual([3]);
+  });
+
+  it('is offered again while it needs a location', () => {
+    expect(
+      listQueueNumbers(createTestDeck([{ answerStatus: 'needsLocation' }, laterEntry, UNSEEN])),
+    ).toEqual([1, 3]);
+  });
+});

@@ -52,7 +52,14 @@ function selectNewEntries(
   const dailyLimit = getNewCardLimit(gradableEntries.length + doneCount, countdown);
   const remainingCount = Math.max(0, dailyLimit - doneCount);
   const lastNumber = gradableEntries.slice(0, remainingCount).at(-1)?.question.number ?? 0;
-  return unseenEntries.filter(({ question }) => question.number <= lastNumber);
+  // The user cannot supply an unknown name, so its card is not offered again once Study is past it.
+  const introducedEntries = entries.filter(({ card }) => card?.introducedAt !== undefined);
+  const reachedNumber = introducedEntries.at(-1)?.question.number ?? 0;
+  return unseenEntries
+    .filter(({ question }) => question.number <= lastNumber)
+    .filter(
+      ({ question }) => question.answerStatus !== 'unknown' || question.number > reachedNumber,
+    );
 }
 
 function selectFinalReviewEntries(

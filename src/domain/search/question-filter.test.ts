@@ -12,6 +12,7 @@ describe('createQuestionFilter', () => {
     ['an empty query', '  '],
     ['any case and spacing', '  SENATORS   who '],
     ['the start of a word', 'sena'],
+    ['a long word with one typing error', 'senaters'],
     ['an abbreviation without periods', 'us senators'],
     ['a curly apostrophe', 'state’s'],
     ['a name without its accent', 'lujan'],

@@ -15,12 +15,15 @@ export function LastScoreCard(): ReactNode {
   const finishedInterviews = useInterviewStore((state) => state.history.finished.full);
   const [interview] = finishedInterviews;
   const countLabel = formatCount(finishedInterviews.length, 'interview');
-  const trophy = <Illustration name="trophy" />;
 
   if (!interview) {
     return (
       <Card padding="rows">
-        <ListRow leading={trophy} title="No score yet" caption={countLabel} />
+        <ListRow
+          leading={<Illustration name="trophy" />}
+          title="No score yet"
+          caption={countLabel}
+        />
       </Card>
     );
   }
@@ -32,7 +35,7 @@ export function LastScoreCard(): ReactNode {
   return (
     <Card padding="rows">
       <ListRow
-        leading={trophy}
+        leading={<Illustration name={interview.status === 'passed' ? 'trophy' : 'capitol'} />}
         title={title}
         caption={caption}
         label={`${title}, ${caption}, ${badge.label}`}

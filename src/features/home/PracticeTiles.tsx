@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -12,6 +12,7 @@ import { getFullInterviewAccess, type FullInterviewAccess } from '@/domain/billi
 import { QUICK_QUESTION_COUNT } from '@/domain/interview/interview';
 import { TEST_RULES, type TestVersion } from '@/domain/questions/test-version';
 import { useEntitlementStore } from '@/hooks/app-context';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useRequestRound } from '@/hooks/use-request-round';
 import { spacing } from '@/theme/layout';
@@ -46,7 +47,7 @@ function PracticeTile({
   onPress,
 }: PracticeTileProps): ReactNode {
   const isNarrow = useIsNarrow();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
 
   return (
     <Control
@@ -58,7 +59,7 @@ function PracticeTile({
         <Card padding="small" isPressed={pressed} fillsHeight>
           <View style={styles.top}>
             <Illustration name={illustration} size={isNarrow ? 30 : 40} />
-            <Pill {...badge} />
+            <Pill label={badge.label} icon={isNarrow ? undefined : badge.icon} />
           </View>
           <View>
             <AppText variant={isNarrow ? 'strong' : 'rowTitle'}>{title}</AppText>

@@ -18,14 +18,15 @@ interface BannerContent {
 }
 
 function formatCaughtUpCaption(deck: Deck, isInterviewDay: boolean, now: number): string {
+  if (isInterviewDay) {
+    return 'Good luck today!';
+  }
   const today = getLocalDay(now);
   const [nextDueAt] = getPendingDueTimes(getGradableCards(deck), today);
   if (nextDueAt !== undefined) {
     return `Next card ${formatTimeUntil(nextDueAt, now)}`;
   }
-  if (isInterviewDay) {
-    return 'Good luck today!';
-  }
+
   const hasCardsTomorrow = buildStudyQueue(deck, today.endsAt).length > 0;
   return hasCardsTomorrow ? 'Good work. See you tomorrow.' : 'Nothing is due tomorrow.';
 }

@@ -1,9 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { OfficerPoster } from '@/components/OfficerPoster';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { BANNER_GRADIENT, colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/layout';
@@ -26,7 +27,7 @@ export function AudioStage({
   replayButton,
 }: AudioStageProps): ReactNode {
   const isNarrow = useIsNarrow();
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TEXT_WIDTH * useFontScale();
   const portraitSize = isSmall ? 56 : 124;
   const idleCaption = hasVideoFailed ? 'No video right now. Audio only.' : 'Take your time';
 
@@ -69,5 +70,5 @@ const styles = StyleSheet.create({
   ring: { padding: spacing.xs, borderRadius: radius.pill, backgroundColor: colors.bannerHighlight },
   speakingRing: { backgroundColor: colors.hintOutline },
   portrait: { borderRadius: radius.pill, overflow: 'hidden' },
-  closeUp: { flex: 1, transform: [{ scale: 1.3 }, { translateY: '8%' }] },
+  closeUp: { flex: 1, transform: [{ scale: 1.5 }, { translateY: '10%' }] },
 });

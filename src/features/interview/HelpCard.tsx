@@ -38,7 +38,11 @@ export function HelpCard({
           ) : (
             <AnswerText answer={answers.join(', ')} variant="answer" />
           )}
-          <AppText variant="caption">{verb} it now. We’ll ask again before the end.</AppText>
+          <AppText variant="caption">
+            {isHint
+              ? 'The answer starts like this.'
+              : `${verb} it now. We’ll ask again before the end.`}
+          </AppText>
           {isHint && (
             <TextButton label="Show answer" onPress={() => dispatch({ type: 'answerRequested' })} />
           )}

@@ -1,7 +1,8 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { spacing } from '@/theme/layout';
 import { textStyles } from '@/theme/typography';
 
@@ -25,8 +26,7 @@ export function LiveTranscript({
 }: LiveTranscriptProps): ReactNode {
   const { transcript, isSilenceTimerRunning } = useListening(controller, onVolume);
   const scrollRef = useRef<ScrollView>(null);
-  const minHeight =
-    MIN_LINE_COUNT * textStyles.transcript.lineHeight * useWindowDimensions().fontScale;
+  const minHeight = MIN_LINE_COUNT * textStyles.transcript.lineHeight * useFontScale();
 
   return (
     <>

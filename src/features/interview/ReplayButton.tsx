@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Control } from '@/components/Control';
 import { Icon } from '@/components/Icon';
+import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { colors } from '@/theme/colors';
 import { radius, sizes, spacing } from '@/theme/layout';
 
@@ -13,14 +14,17 @@ interface ReplayButtonProps {
 }
 
 export function ReplayButton({ isDisabled, onPress }: ReplayButtonProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const color = isDisabled ? colors.caption : colors.primary;
 
   return (
     <Control label="Replay" disabled={isDisabled} onPress={onPress} style={styles.button}>
-      <Icon name="refresh" size={18} color={color} />
-      <AppText variant="link" color={color}>
-        Replay
-      </AppText>
+      <Icon name="refresh" size={20} color={color} />
+      {!isNarrow && (
+        <AppText variant="link" color={color}>
+          Replay
+        </AppText>
+      )}
     </Control>
   );
 }

@@ -86,7 +86,7 @@ export function TurnActions({ controller, draft }: TurnActionsProps): ReactNode 
     <>
       {!isCompact && (
         <AppText variant="label" isCentered>
-          We move on when you stop speaking.
+          When you stop speaking, we continue.
         </AppText>
       )}
       <TileRow>

@@ -50,16 +50,18 @@ export function TypingPanel({
         </Notice>
       )}
       <Card variant="active" padding="small" fillsHeight>
-        <Row justify="space-between" wraps>
-          <Pill {...(isDenied ? DENIED_BADGE : TYPING_BADGE)} />
-          {isDenied && settingsLink}
-          {canSpeak && (
-            <TextButton
-              label="Speak instead"
-              onPress={() => dispatch({ type: 'speechRequested' })}
-            />
-          )}
-        </Row>
+        {(isDenied || canSpeak) && (
+          <Row justify="space-between" wraps>
+            <Pill {...(isDenied ? DENIED_BADGE : TYPING_BADGE)} />
+            {isDenied && settingsLink}
+            {canSpeak && (
+              <TextButton
+                label="Speak instead"
+                onPress={() => dispatch({ type: 'speechRequested' })}
+              />
+            )}
+          </Row>
+        )}
         <TextInput
           aria-label="Your answer"
           placeholder="Type your answer"

@@ -85,9 +85,7 @@ describe('a phone without on-device English', () => {
 
     await press(/^Quick practice/);
 
-    expect(
-      screen.getByText(/can’t understand speech without sending your voice away/),
-    ).toBeVisible();
+    expect(screen.getByText(/can’t keep your voice private/)).toBeVisible();
   });
 
   it('lets the officer ask, takes typed answers and never listens', async () => {

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Control } from '@/components/Control';
@@ -10,6 +10,7 @@ import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { getJurisdictionName } from '@/domain/officeholders/jurisdictions';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { colors } from '@/theme/colors';
 import { spacing } from '@/theme/layout';
 
@@ -29,7 +30,7 @@ interface AddressFormProps {
 
 export function AddressForm({ form, onSubmit }: AddressFormProps): ReactNode {
   const { fields, zipError, changeFields } = form;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const zipRef = useRef<TextInput>(null);
   const [isStateSheetOpen, setIsStateSheetOpen] = useState(false);
   const stateName = fields.state === '' ? 'Choose' : getJurisdictionName(fields.state);

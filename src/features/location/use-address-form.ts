@@ -40,9 +40,7 @@ export function useAddressForm(onChange: () => void): AddressFormController {
   return {
     fields,
     zipError:
-      showsErrors && zip === null
-        ? 'A ZIP code has 5 digits. Include the 0 if yours starts with one.'
-        : null,
+      showsErrors && zip === null ? 'A ZIP code has 5 digits. Type all 5, like 00901.' : null,
 
     changeFields(changes) {
       // Autofill changes several fields before the next render.

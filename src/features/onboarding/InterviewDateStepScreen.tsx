@@ -35,7 +35,7 @@ export function InterviewDateStepScreen(): ReactNode {
     >
       <InterviewCalendar selectedDate={selectedDate} onSelect={setSelectedDate} />
       <AppText isCentered>
-        We plan your cards so that you see them all in time. You can add the date later.
+        You will see every question before your interview. You can add the date later.
       </AppText>
     </OnboardingStep>
   );

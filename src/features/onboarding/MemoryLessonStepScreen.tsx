@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { GradeTile } from '@/components/GradeTile';
 import { Row } from '@/components/Row';
 import { GRADES, type Grade } from '@/domain/scheduling/card-state';
+import { useFontScale } from '@/hooks/use-font-scale';
 import type { RootStackScreenProps } from '@/lib/routes';
 
 import { OnboardingStep } from './OnboardingStep';
@@ -23,13 +24,13 @@ const GRADE_LESSONS: Record<Grade, { meaning: string; effect: string }> = {
 export function MemoryLessonStepScreen({
   navigation,
 }: RootStackScreenProps<'MemoryLessonStep'>): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
 
   return (
     <OnboardingStep
       stepNumber={2}
       pose="welcome"
-      prompt="After each card, tell me how it went."
+      prompt="After each card, tell me if you knew it."
       actions={<Button label="Continue" onPress={() => navigation.navigate('InterviewDateStep')} />}
     >
       {GRADES.map((grade) => (
@@ -45,7 +46,9 @@ export function MemoryLessonStepScreen({
           </Row>
         </Card>
       ))}
-      <AppText isCentered>{'Hard questions return sooner.\nStrong answers wait longer.'}</AppText>
+      <AppText isCentered>
+        {'Hard questions come back sooner.\nEasy questions come back later.'}
+      </AppText>
     </OnboardingStep>
   );
 }

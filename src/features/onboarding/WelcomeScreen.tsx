@@ -40,7 +40,7 @@ export function WelcomeScreen({ navigation }: RootStackScreenProps<'Welcome'>): 
           <ListRow
             leading={<Illustration name="capitol" />}
             title="Independent"
-            caption="Not endorsed by the U.S. government. This app gives no legal advice."
+            caption="Not made or endorsed by the U.S. government. This app gives no legal advice."
           />
         </RowGroup>
       </View>

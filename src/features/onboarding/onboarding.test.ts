@@ -21,7 +21,7 @@ describe('onboarding', () => {
 
   it('starts with the disclaimer', () => {
     expect(
-      screen.getByText(/Not endorsed by the U\.S\. government.*no legal advice/),
+      screen.getByText(/Not made or endorsed by the U\.S\. government.*no legal advice/),
     ).toBeVisible();
   });
 

@@ -36,7 +36,7 @@ export function UnlockOffer(): ReactNode {
         <ListRow
           leading={<Illustration name="hint" />}
           title="Coaching on every answer"
-          caption="Notes and easier wording"
+          caption="Tips and easier answers"
         />
         <ListRow
           leading={<Illustration name="trophy" />}

@@ -9,7 +9,7 @@ import { CONFIRMATION_DURATION_MS } from './UnlockSuccess';
 
 const BUY_LABEL = 'Buy for $9.99';
 const SUCCESS_TITLE = 'Unlocked. Thank you!';
-const BUY_ERROR = /purchase did not go through/;
+const BUY_ERROR = /payment did not work/;
 const SLOW_STORE_DELAY_MS = 4000;
 
 let services: FakeServices;

@@ -66,8 +66,7 @@ export function GapsScreen({ navigation }: RootStackScreenProps<'Gaps'>): ReactN
   return (
     <Screen header={header} footer={footer}>
       <AppText>
-        A question leaves this list when you answer it right in an interview, or remember it in
-        Study on a later day.
+        You missed these questions. Each one leaves the list when you know it again.
       </AppText>
       <RowGroup>
         {gaps.map(({ question, missCount, gapStatus }) => (

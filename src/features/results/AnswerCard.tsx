@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -9,6 +9,7 @@ import { Row } from '@/components/Row';
 import { UnknownAnswer } from '@/components/UnknownAnswer';
 import type { InterviewAnswer } from '@/domain/interview/interview-answer';
 import type { ResolvedQuestion } from '@/domain/questions/resolved-question';
+import { useFontScale } from '@/hooks/use-font-scale';
 import { tones } from '@/theme/colors';
 
 import { AcceptedAnswers } from './AcceptedAnswers';
@@ -16,9 +17,10 @@ import { CoachingNote } from './CoachingNote';
 import { Transcript } from './Transcript';
 
 /** At the default text size. With less room the verdict moves to its own line. */
-const MIN_QUESTION_WIDTH = 150;
+const MIN_QUESTION_WIDTH = 180;
 
 const MISSING_BADGE = { label: 'Missing', tone: tones.error, icon: 'close-circle' } as const;
+const DISPUTED_BADGE = { label: 'Marked right', tone: tones.neutral, icon: 'checkmark' } as const;
 const VERDICT_BADGES = {
   correct: { label: 'Correct', tone: tones.success, icon: 'checkmark-circle' },
   partial: { label: 'Partial', tone: tones.warning, icon: 'remove-circle' },
@@ -33,7 +35,7 @@ interface AnswerCardProps {
 }
 
 export function AnswerCard({ answer, question, showsCoaching }: AnswerCardProps): ReactNode {
-  const flexBasis = MIN_QUESTION_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_QUESTION_WIDTH * useFontScale();
 
   return (
     <Card>
@@ -41,7 +43,9 @@ export function AnswerCard({ answer, question, showsCoaching }: AnswerCardProps)
         <AppText variant="strong" style={[styles.question, { flexBasis }]}>
           {question.text}
         </AppText>
-        <Pill {...VERDICT_BADGES[answer.verdict]} />
+        <Pill
+          {...(answer.gapStatus === 'disputed' ? DISPUTED_BADGE : VERDICT_BADGES[answer.verdict])}
+        />
       </Row>
       <Transcript answer={answer} />
       <Divider />

@@ -35,8 +35,8 @@ export function RoundResults({
   const isUnlocked = useEntitlementStore((state) => state.entitlement.lifetimePro);
   const addGapsToStudy = useInterviewStore((state) => state.addGapsToStudy);
   const questionsById = keyBy(useQuestions(interview.testVersion), (question) => question.id);
-  const [missedAnswers, knownAnswers] = partition(answers, (answer) => isMiss(answer.gapStatus));
-  const hasMisses = missedAnswers.length > 0;
+  const [missedAnswers, knownAnswers] = partition(answers, ({ verdict }) => verdict !== 'correct');
+  const hasMisses = missedAnswers.some((answer) => isMiss(answer.gapStatus));
 
   function renderSection(title: string, sectionAnswers: InterviewAnswer[]): ReactNode {
     return (

@@ -11,14 +11,12 @@ import { colors, tones } from '@/theme/colors';
 
 function getEncouragement({ status, correctCount, askedCount }: Interview): string {
   if (status === 'abandoned') {
-    return 'Every answer is good practice.';
+    return 'Every answer helps.';
   }
   if (status === 'failed') {
-    return 'Good effort. It gets easier each time.';
+    return 'Good effort. It gets easier.';
   }
-  return correctCount === askedCount
-    ? 'Perfect! You knew every answer.'
-    : 'Well done! Your practice is working.';
+  return correctCount === askedCount ? 'Excellent work!' : 'Well done!';
 }
 
 export function ScoreBanner({ interview }: { interview: Interview }): ReactNode {

@@ -41,9 +41,7 @@ export function Transcript({ answer }: { answer: InterviewAnswer }): ReactNode {
         {transcript.slice(matchedSpans.at(-1)?.end)}”
       </AppText>
       {gapStatus === 'disputed' && (
-        <AppText variant="caption">
-          You marked this as right. The score stays as we heard it.
-        </AppText>
+        <AppText variant="caption">You marked this as right. Your score does not change.</AppText>
       )}
     </View>
   );

@@ -32,16 +32,16 @@ export function DeleteDataDialog({ onClose }: { onClose: () => void }): ReactNod
   return (
     <Dialog title="Delete all data?" onDismiss={onClose}>
       <View>
-        <AppText variant="strong">What goes, forever</AppText>
+        <AppText variant="strong">We delete, forever</AppText>
         <AppText>
           Your cards, study history, interviews and answers, location, interview date and
           diagnostics.
         </AppText>
       </View>
       <View>
-        <AppText variant="strong">What stays</AppText>
+        <AppText variant="strong">We keep</AppText>
         <AppText>
-          Your purchase and your test version. A free interview that you used stays used.
+          Your purchase and your test version. You do not get another free interview.
         </AppText>
       </View>
       {status === 'failed' && (

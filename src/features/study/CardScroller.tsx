@@ -32,7 +32,7 @@ export function CardScroller({ children }: { children: ReactNode }): ReactNode {
       {hasMoreBelow && (
         <LinearGradient
           colors={[colors.transparentCard, colors.card]}
-          locations={[0, 0.7]}
+          locations={[0, 0.5]}
           style={styles.fade}
         >
           <Icon name="chevron-down" size={22} color={colors.primary} />
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     left: 0,
     alignItems: 'center',
-    paddingTop: spacing.xl,
+    paddingTop: spacing.xxl,
     pointerEvents: 'none',
   },
 });

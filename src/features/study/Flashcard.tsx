@@ -8,15 +8,14 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { GradePill } from '@/components/GradePill';
-import { Row } from '@/components/Row';
+import { Notice } from '@/components/Notice';
 import { hasKnownAnswer, type DeckEntry } from '@/domain/scheduling/deck';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsCompact } from '@/hooks/use-is-compact';
 
 import { AnswerFace, QuestionFace, UnknownAnswerFace } from './CardFaces';
+import { CardHeader } from './CardHeader';
 import { CardScroller } from './CardScroller';
 
 const HALF_FLIP_DURATION_MS = 130;
@@ -31,7 +30,7 @@ export function Flashcard({ entry, isRevealed }: FlashcardProps): ReactNode {
   const { question } = entry;
   const [showsAnswer, setShowsAnswer] = useState(isRevealed);
   const duration = useReducedMotion() ? 0 : HALF_FLIP_DURATION_MS;
-  const hidesTopic = useIsCompact() && showsAnswer && !entry.hasNewAnswer;
+  const isCompact = useIsCompact();
   const angle = useSharedValue(0);
   const flipStyle = useAnimatedStyle(() => ({
     transform: [{ perspective: 1400 }, { rotateY: `${angle.get()}deg` }],
@@ -63,13 +62,9 @@ export function Flashcard({ entry, isRevealed }: FlashcardProps): ReactNode {
       <Animated.View style={[styles.filling, flipStyle]}>
         <Card padding="none" isLarge fillsHeight>
           <CardScroller key={String(showsAnswer)}>
-            {!hidesTopic && (
-              <Row justify="space-between">
-                <AppText variant="overline" numberOfLines={2}>
-                  {question.number} · {question.topic}
-                </AppText>
-                <GradePill entry={entry} />
-              </Row>
+            {!(isCompact && showsAnswer) && <CardHeader entry={entry} />}
+            {showsAnswer && entry.hasNewAnswer && (
+              <Notice kind="warning" message="This answer changed. Learn the new one." />
             )}
             <Face question={question} />
           </CardScroller>

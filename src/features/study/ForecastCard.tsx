@@ -10,6 +10,7 @@ import { getLocalDay } from '@/domain/calendar/local-day';
 import { getPendingDueTimes } from '@/domain/scheduling/card-due';
 import { getGradableCards, type Deck } from '@/domain/scheduling/deck';
 import { buildForecast } from '@/domain/scheduling/forecast';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useNow } from '@/hooks/use-now';
 import { formatCount, formatTimeUntil } from '@/lib/format';
 import { colors, tones } from '@/theme/colors';
@@ -17,10 +18,10 @@ import { spacing } from '@/theme/layout';
 import { MAX_COLUMN_FONT_SCALE } from '@/theme/typography';
 
 const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 72;
 
 export function ForecastCard({ deck }: { deck: Deck }): ReactNode {
   const now = useNow();
+  const maxBarHeight = useIsCompact() ? 36 : 64;
   const forecast = buildForecast(deck, now);
   const maxDueCount = Math.max(1, ...forecast.map((day) => day.dueCount));
   const [nextDueAt] = getPendingDueTimes(getGradableCards(deck), getLocalDay(now));
@@ -40,11 +41,11 @@ export function ForecastCard({ deck }: { deck: Deck }): ReactNode {
         )}
       </Row>
       <View style={styles.chart}>
-        {forecast.map(({ startsAt, dueCount }, index) => (
+        {forecast.map(({ studyAt, dueCount }, index) => (
           <View
-            key={startsAt}
+            key={studyAt}
             accessible
-            aria-label={`${format(startsAt, 'EEEE')}: ${formatCount(dueCount, 'card')} to review`}
+            aria-label={`${format(studyAt, 'EEEE')}: ${formatCount(dueCount, 'card')} to review`}
             style={styles.day}
           >
             <AppText variant="pill" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
@@ -54,15 +55,18 @@ export function ForecastCard({ deck }: { deck: Deck }): ReactNode {
               style={[
                 styles.bar,
                 index === 0 && styles.tomorrow,
-                { height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * dueCount) / maxDueCount) },
+                { height: Math.max(MIN_BAR_HEIGHT, (maxBarHeight * dueCount) / maxDueCount) },
               ]}
             />
             <AppText variant="pill" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
-              {format(startsAt, 'EEE')}
+              {format(studyAt, 'EEE')}
             </AppText>
           </View>
         ))}
       </View>
+      <AppText variant="caption" isCentered>
+        Cards each day, if you remember them all
+      </AppText>
     </Card>
   );
 }

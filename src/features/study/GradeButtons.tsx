@@ -39,7 +39,7 @@ export function GradeButtons({ entry, onGrade }: GradeButtonsProps): ReactNode {
     <>
       <AppText variant="label" isCentered>
         {isExtraPractice(card, now)
-          ? 'Extra practice: only Again changes when this card comes back.'
+          ? 'Extra practice. Tap Again if you forgot.'
           : 'How well did you remember?'}
       </AppText>
       <TileRow>

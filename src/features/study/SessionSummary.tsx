@@ -41,7 +41,7 @@ export function SessionSummary({
   return (
     <>
       <Stack gap="xs" isCentered>
-        <Mascot pose="success" size={isCompact ? 96 : 160} />
+        <Mascot pose="success" size={isCompact ? 80 : 150} />
         <AppText role="heading" variant="title" isCentered>
           All caught up
         </AppText>

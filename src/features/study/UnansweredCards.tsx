@@ -5,6 +5,7 @@ import { Illustration } from '@/components/Illustration';
 import { ListRow } from '@/components/ListRow';
 import { hasKnownAnswer, type Deck } from '@/domain/scheduling/deck';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { formatCount } from '@/lib/format';
 
 /** Says how many cards cannot be studied yet, and leads to their answers. */
 export function UnansweredCards({ deck }: { deck: Deck }): ReactNode {
@@ -20,22 +21,25 @@ export function UnansweredCards({ deck }: { deck: Deck }): ReactNode {
     questions.length === 1
       ? '1 card still needs an answer'
       : `${questions.length} cards still need an answer`;
+  const localCount = questions.filter(
+    ({ answerStatus }) => answerStatus === 'needsLocation',
+  ).length;
   const { id: questionId, testVersion } = firstQuestion;
 
   return (
     <Card variant="hint" padding="rows">
-      {questions.some((question) => question.answerStatus === 'needsLocation') ? (
+      {localCount > 0 ? (
         <ListRow
           leading={<Illustration name="location" />}
           title={title}
-          caption="Add your local answers"
+          caption={`Add your address to get ${formatCount(localCount, 'answer')}`}
           onPress={() => navigation.navigate('Location')}
         />
       ) : (
         <ListRow
           leading={<Illustration name="capitol" />}
           title={title}
-          caption="A name recently changed"
+          caption="We don’t have the new name yet"
           onPress={() => navigation.navigate('QuestionDetail', { questionId, testVersion })}
         />
       )}
