@@ -12,18 +12,17 @@ const LIMITED_TEXT_SELECTOR =
 function doubleTextSize(page: Page) {
   return page.addInitScript((limitedTextSelector) => {
     const observer = new MutationObserver(() => {
-      for (const element of document.querySelectorAll<HTMLElement>(
-        '[dir=auto]:not([data-scaled])',
-      )) {
+      for (const element of document.querySelectorAll<HTMLElement>('[dir=auto]')) {
         const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-        element.dataset.scaled = 'true';
-        if (fontFamily.includes('Nunito') && !element.closest(limitedTextSelector)) {
+        const isScaled = element.dataset.scaledSize === fontSize;
+        if (!isScaled && fontFamily.includes('Nunito') && !element.closest(limitedTextSelector)) {
           element.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
           element.style.fontSize = `${2 * parseFloat(fontSize)}px`;
+          element.dataset.scaledSize = element.style.fontSize;
         }
       }
     });
-    observer.observe(document, { childList: true, subtree: true });
+    observer.observe(document, { childList: true, subtree: true, attributeFilter: ['style'] });
   }, LIMITED_TEXT_SELECTOR);
 }
 

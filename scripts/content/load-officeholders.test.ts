@@ -5,8 +5,8 @@ import bundledFeed from '@content/officeholders.json';
 
 import { loadOfficeholders } from './load-officeholders';
 import { PUBLIC_DIRECTORY, SOURCE_DIRECTORY } from '../lib/content-paths';
+import { withTemporaryDirectory } from '../lib/temporary-directory';
 import { getSourcePath } from '../officeholders/source-rows';
-import { withTemporaryDirectory } from '../release/temporary-directory';
 
 /** Loads a copy of the source files with `line` appended to national-offices.csv. */
 function loadWithNationalRow(line: string) {

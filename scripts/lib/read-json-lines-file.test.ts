@@ -3,7 +3,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { readJsonLinesFile } from './read-json-lines-file';
-import { withTemporaryDirectory } from '../release/temporary-directory';
+import { withTemporaryDirectory } from './temporary-directory';
 
 function readCases(text: string) {
   return withTemporaryDirectory((directory) => {

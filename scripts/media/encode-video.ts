@@ -6,7 +6,7 @@ import { POSTER_PATH } from './media-paths';
 import { VIDEO_SETTINGS } from './media-settings';
 import { HEAD_REGION } from './officer-rasterizer';
 import type { ToolArguments } from './run-tool';
-import { withTemporaryDirectory } from '../release/temporary-directory';
+import { withTemporaryDirectory } from '../lib/temporary-directory';
 
 const { framesPerSecond, constantRateFactor, leadingSilenceSeconds } = VIDEO_SETTINGS;
 

@@ -7,7 +7,7 @@ import { VOICE_SETTINGS } from './media-settings';
 import type { Pronunciation } from './pronunciations';
 import { runTool } from './run-tool';
 import { getEndSeconds, shiftPhonemes, type TimedPhoneme } from './timed-phoneme';
-import { withTemporaryDirectory } from '../release/temporary-directory';
+import { withTemporaryDirectory } from '../lib/temporary-directory';
 
 /** Parses the `-psdur` output, a list of `symbol:endSeconds` pairs. */
 export function parseFlitePhonemes(output: string): TimedPhoneme[] {

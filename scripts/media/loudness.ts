@@ -3,7 +3,7 @@ import path from 'node:path';
 import { runFfmpeg } from './ffmpeg';
 import { AUDIO_SETTINGS } from './media-settings';
 import { runTool } from './run-tool';
-import { withTemporaryDirectory } from '../release/temporary-directory';
+import { withTemporaryDirectory } from '../lib/temporary-directory';
 
 // EBU R 128 reports this value for audio that is entirely below its gate.
 const SILENCE_LUFS = -70;

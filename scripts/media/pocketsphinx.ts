@@ -4,7 +4,7 @@ import path from 'node:path';
 import { convertToWav } from './ffmpeg';
 import { runTool } from './run-tool';
 import { PAUSE, type TimedPhoneme } from './timed-phoneme';
-import { withTemporaryDirectory } from '../release/temporary-directory';
+import { withTemporaryDirectory } from '../lib/temporary-directory';
 
 // Installed by Debian's pocketsphinx-en-us package.
 const PHONEME_MODEL_PATH = '/usr/share/pocketsphinx/model/en-us/en-us-phone.lm.bin';

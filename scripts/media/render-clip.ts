@@ -11,7 +11,7 @@ import type { OfficerRasterizer } from './officer-rasterizer';
 import { recognizePhonemes } from './pocketsphinx';
 import { probeMedia } from './probe-media';
 import type { TimedPhoneme } from './timed-phoneme';
-import { withTemporaryDirectory } from '../release/temporary-directory';
+import { withTemporaryDirectory } from '../lib/temporary-directory';
 
 interface PreparedSpeech {
   wavPath: string;

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { stringify } from 'yaml';
 
 import { readLegislators } from './read-legislators';
-import { withTemporaryDirectory } from '../release/temporary-directory';
+import { withTemporaryDirectory } from '../lib/temporary-directory';
 
 const houseTerm = { type: 'rep', start: '2025-01-03', end: '2027-01-03', state: 'AK', district: 0 };
 const senateTerm = { type: 'sen', start: '2027-01-03', end: '2033-01-03', state: 'AK' };

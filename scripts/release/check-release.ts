@@ -7,8 +7,8 @@ import { exportBundles } from './export-bundles';
 import { findIosViolations, readIosProject } from './ios-checks';
 import { findPrivacyPatchViolations, readRecognizerSources } from './privacy-patch-checks';
 import { runCommand } from './run-command';
-import { withTemporaryDirectory } from './temporary-directory';
 import { runScript } from '../lib/run-script';
+import { withTemporaryDirectory } from '../lib/temporary-directory';
 
 /** The checked bundles are deleted without running, so nothing requests this URL. */
 const EXAMPLE_CONTENT_URL = 'https://content.example.org/';

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { runCommand } from './run-command';
-import { withTemporaryDirectory } from './temporary-directory';
+import { withTemporaryDirectory } from '../lib/temporary-directory';
 
 export const PLATFORMS = ['ios', 'android'] as const;
 export type Platform = (typeof PLATFORMS)[number];

@@ -25,7 +25,7 @@ export function GradeTile({ grade, caption, isFlat, isPressed }: GradeTileProps)
       surfaceColors={{ face: tint, outline, edge: outline }}
       borderRadius={radius.button}
       isPressed={isPressed}
-      fillsHeight
+
       faceStyle={styles.face}
     >
       <AppText variant="rowTitle" color={text}>

@@ -11,5 +11,5 @@ interface IconProps {
 
 /** Decorative: the control around it carries the label. */
 export function Icon({ name, size, color }: IconProps): ReactNode {
-  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+  return <Ionicons name={name} size={size} color={color} style={{ flexShrink: 0 }} aria-hidden />;
 }

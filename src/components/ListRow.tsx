@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/theme/colors';
-import { sizes, spacing } from '@/theme/layout';
+import { sizes, spacing, WRAPPING_FILL } from '@/theme/layout';
 
 import { AppText } from './AppText';
 import { Control } from './Control';
@@ -41,7 +41,7 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={WRAPPING_FILL}>
           <AppText variant={isLarge ? 'question' : 'rowTitle'} color={titleColor}>
             {title}
           </AppText>
@@ -85,5 +85,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

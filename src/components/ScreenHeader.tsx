@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/theme/layout';
+import { sizes, spacing, WRAPPING_FILL } from '@/theme/layout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -26,7 +26,7 @@ export function ScreenHeader({ title, onBack, onClose, children }: ScreenHeaderP
           <AppText
             role="heading"
             variant={hasButton ? 'subheading' : 'heading'}
-            style={styles.title}
+            style={WRAPPING_FILL}
           >
             {title}
           </AppText>
@@ -43,5 +43,4 @@ const styles = StyleSheet.create({
   headerWithButton: { marginLeft: -spacing.md },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   wrapping: { flexWrap: 'wrap' },
-  title: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { colors } from '@/theme/colors';
 import { CONTENT_COLUMN, radius, sizes, spacing } from '@/theme/layout';
 
@@ -35,6 +36,7 @@ function SheetHandle(): ReactNode {
 /** Open while mounted. The Modal gives it Android's back button and the screen reader's focus. */
 export function Sheet({ title, footer, isFullHeight, onClose, children }: SheetProps): ReactNode {
   const sheetRef = useRef<BottomSheet>(null);
+  const isCompact = useIsCompact();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const marginHorizontal = Math.max(0, (window.width - CONTENT_COLUMN.maxWidth) / 2);
@@ -73,7 +75,7 @@ export function Sheet({ title, footer, isFullHeight, onClose, children }: SheetP
                 keyboardDismissMode="on-drag"
                 contentContainerStyle={styles.content}
               >
-                <AppText role="heading" variant="heading">
+                <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'}>
                   {title}
                 </AppText>
                 {children}

@@ -48,7 +48,7 @@ export function SpeechNotice({ availability, downloadLanguage }: SpeechAvailabil
       return (
         <Notice
           kind="info"
-          message="This phone can’t keep your voice private, so please type your answers."
+          message="This phone can’t listen offline. To keep your voice private, please type."
         />
       );
     default:

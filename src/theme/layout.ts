@@ -5,11 +5,16 @@ export const radius = { button: 14, card: 18, banner: 24, sheet: 28, pill: 999 }
 export const sizes = {
   touchTarget: 48,
   mainButton: 54,
-  gradeButton: 68,
   maxContentWidth: 600,
   outline: 2,
   bottomEdge: 4,
 } as const;
+
+/**
+ * Fills the free width of a wrapping row. It must not shrink: Yoga gives the only child that both
+ * grows and shrinks a basis of 0, and the row then never wraps.
+ */
+export const WRAPPING_FILL = { flexGrow: 1, flexShrink: 0, maxWidth: '100%' } as const;
 
 /** Centres content and limits its width on a tablet. */
 export const CONTENT_COLUMN = {

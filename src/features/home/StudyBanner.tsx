@@ -42,7 +42,11 @@ export function StudyBanner({ testVersion }: { testVersion: TestVersion }): Reac
         >
           <Pill label={dateLabel} tone={tones.banner} icon="calendar" />
         </Control>
-        <AppText role="heading" variant={isCaughtUp ? 'title' : 'display'} color={colors.onPrimary}>
+        <AppText
+          role="heading"
+          variant={isCaughtUp || isNarrow ? 'title' : 'display'}
+          color={colors.onPrimary}
+        >
           {title}
         </AppText>
         <AppText variant={isNarrow ? 'notice' : 'listItem'} color={colors.onPrimary}>

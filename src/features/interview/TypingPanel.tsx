@@ -29,9 +29,8 @@ export function TypingPanel({
   draft,
 }: TypingPanelProps): ReactNode {
   const { typingReason, spokenMode } = round;
-  const canSpeak =
-    spokenMode !== 'typed' && (typingReason === 'userChoice' || typingReason === 'recognizerError');
   const isDenied = typingReason === 'permissionDenied';
+  const canSpeak = spokenMode !== 'typed' && !isDenied && typingReason !== 'unavailable';
   const settingsLink = (
     <TextButton role="link" label="Open settings" onPress={openSystemSettings} />
   );

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Illustration } from '@/components/Illustration';
 import { ListRow } from '@/components/ListRow';
+import { Mascot } from '@/components/Mascot';
 import { OfficerFrame } from '@/components/OfficerFrame';
+import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -24,9 +26,12 @@ export function UnlockOffer(): ReactNode {
       footer={<PurchaseActions />}
     >
       {!isCompact && <OfficerFrame heightRatio={POSTER_HEIGHT_RATIO} />}
-      <AppText role="heading" variant="title" isCentered>
-        Lifetime unlock
-      </AppText>
+      <Row justify="center">
+        {isCompact && <Mascot pose="welcome" size={72} />}
+        <AppText role="heading" variant="title" isCentered>
+          Lifetime unlock
+        </AppText>
+      </Row>
       <RowGroup>
         <ListRow
           leading={<Illustration name="video" />}

@@ -6,9 +6,10 @@ import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
-import { RowGroup } from '@/components/RowGroup';
+import { RowGroupList } from '@/components/RowGroupList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { Gap } from '@/domain/interview/gaps';
 import { useInterviewStore } from '@/hooks/app-context';
 import { useTestVersion } from '@/hooks/use-test-version';
 import { formatCount } from '@/lib/format';
@@ -63,23 +64,30 @@ export function GapsScreen({ navigation }: RootStackScreenProps<'Gaps'>): ReactN
     </>
   );
 
+  function renderGap({ question, missCount, gapStatus }: Gap): ReactNode {
+    return (
+      <ListRow
+        title={question.text}
+        caption={`Missed ${formatCount(missCount, 'time')}${gapStatus === 'added' ? ' · Added to Study' : ''}`}
+        onPress={() =>
+          navigation.navigate('QuestionDetail', { questionId: question.id, testVersion })
+        }
+      />
+    );
+  }
+
   return (
-    <Screen header={header} footer={footer}>
-      <AppText>
-        You missed these questions. Each one leaves the list when you know it again.
-      </AppText>
-      <RowGroup>
-        {gaps.map(({ question, missCount, gapStatus }) => (
-          <ListRow
-            key={question.id}
-            title={question.text}
-            caption={`Missed ${formatCount(missCount, 'time')}${gapStatus === 'added' ? ' · Added to Study' : ''}`}
-            onPress={() =>
-              navigation.navigate('QuestionDetail', { questionId: question.id, testVersion })
-            }
-          />
-        ))}
-      </RowGroup>
+    <Screen header={header} footer={footer} scrolls={false}>
+      <RowGroupList
+        header={
+          <AppText>
+            You missed these questions. Each one leaves the list when you know it again.
+          </AppText>
+        }
+        items={gaps}
+        getKey={(gap) => gap.question.id}
+        renderRow={renderGap}
+      />
     </Screen>
   );
 }

@@ -22,6 +22,7 @@ export function HistoryScreen({ navigation }: RootStackScreenProps<'History'>): 
     <Screen header={header} scrolls={false}>
       <RowGroupList
         items={interviews}
+        getKey={(interview) => interview.id}
         renderRow={(interview) => <InterviewRow interview={interview} />}
       />
     </Screen>

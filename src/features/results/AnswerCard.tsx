@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -11,6 +10,7 @@ import type { InterviewAnswer } from '@/domain/interview/interview-answer';
 import type { ResolvedQuestion } from '@/domain/questions/resolved-question';
 import { useFontScale } from '@/hooks/use-font-scale';
 import { tones } from '@/theme/colors';
+import { WRAPPING_FILL } from '@/theme/layout';
 
 import { AcceptedAnswers } from './AcceptedAnswers';
 import { CoachingNote } from './CoachingNote';
@@ -40,7 +40,7 @@ export function AnswerCard({ answer, question, showsCoaching }: AnswerCardProps)
   return (
     <Card>
       <Row align="flex-start" wraps>
-        <AppText variant="strong" style={[styles.question, { flexBasis }]}>
+        <AppText variant="strong" style={[WRAPPING_FILL, { flexBasis }]}>
           {question.text}
         </AppText>
         <Pill
@@ -58,7 +58,3 @@ export function AnswerCard({ answer, question, showsCoaching }: AnswerCardProps)
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { flexGrow: 1 },
-});

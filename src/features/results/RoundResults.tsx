@@ -1,5 +1,5 @@
 import { keyBy, partition } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { AddGapsActions } from '@/components/AddGapsActions';
 import { AppText } from '@/components/AppText';
@@ -37,6 +37,8 @@ export function RoundResults({
   const questionsById = keyBy(useQuestions(interview.testVersion), (question) => question.id);
   const [missedAnswers, knownAnswers] = partition(answers, ({ verdict }) => verdict !== 'correct');
   const hasMisses = missedAnswers.some((answer) => isMiss(answer.gapStatus));
+  // The longest section starts below the fold, so it renders after the first frame.
+  const showsKnownAnswers = useDeferredValue(true, false);
 
   function renderSection(title: string, sectionAnswers: InterviewAnswer[]): ReactNode {
     return (
@@ -107,7 +109,7 @@ export function RoundResults({
           />
         </Card>
       )}
-      {renderSection(`You knew these (${knownAnswers.length})`, knownAnswers)}
+      {showsKnownAnswers && renderSection(`You knew these (${knownAnswers.length})`, knownAnswers)}
       <FeedDate isCentered />
     </Screen>
   );

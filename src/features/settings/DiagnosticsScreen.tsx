@@ -82,7 +82,7 @@ export function DiagnosticsScreen({ navigation }: RootStackScreenProps<'Diagnost
 
   return (
     <Screen header={header} footer={footer} scrolls={false}>
-      <RowGroupList items={events} renderRow={renderEvent} />
+      <RowGroupList items={events} getKey={(event) => event.id} renderRow={renderEvent} />
     </Screen>
   );
 }

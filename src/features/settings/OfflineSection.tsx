@@ -32,7 +32,13 @@ export function OfflineSection(): ReactNode {
   const size = `${Math.ceil(sumBy(questions, (question) => question.mediaByteCount ?? 0) / BYTES_IN_MEGABYTE)} MB`;
   const icon = <RowIcon name="cloud-download" />;
 
-  useFocusEffect(useCallback(() => checkDownload(questions), [checkDownload, questions]));
+  useFocusEffect(
+    useCallback(() => {
+      // The check touches hundreds of files, so it runs after the tab is drawn.
+      const timer = setTimeout(() => checkDownload(questions));
+      return () => clearTimeout(timer);
+    }, [checkDownload, questions]),
+  );
 
   function renderRow(): ReactNode {
     switch (status) {

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Control } from '@/components/Control';
@@ -18,7 +17,6 @@ import { scheduleCard } from '@/domain/scheduling/schedule-card';
 import { useNow } from '@/hooks/use-now';
 import { formatInterval } from '@/lib/format';
 import { GRADE_TONES } from '@/theme/colors';
-import { sizes } from '@/theme/layout';
 
 interface GradeButtonsProps {
   entry: DeckEntry;
@@ -50,7 +48,6 @@ export function GradeButtons({ entry, onGrade }: GradeButtonsProps): ReactNode {
               key={grade}
               label={`${GRADE_TONES[grade].label}, ${interval}`}
               onPress={() => onGrade(grade)}
-              style={styles.button}
             >
               {({ pressed }) => <GradeTile grade={grade} caption={interval} isPressed={pressed} />}
             </Control>
@@ -60,7 +57,3 @@ export function GradeButtons({ entry, onGrade }: GradeButtonsProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minHeight: sizes.gradeButton },
-});
