@@ -21,6 +21,8 @@ const sharedConfig = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@assets/(.*)$': '<rootDir>/assets/$1',
+    // Tests name officeholders, so they use a fixed feed that a content update does not change.
+    '^@content/officeholders.json$': '<rootDir>/test/fixtures/officeholders.json',
     '^@content/(.*)$': '<rootDir>/content/public/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',

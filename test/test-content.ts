@@ -9,8 +9,19 @@ import type { Question } from '@/domain/questions/question';
 /** Saturday, January 9, 2027, 10:00 in New York. */
 export const TEST_NOW = Date.parse('2027-01-09T10:00:00-05:00');
 
+function readJson(filePath: string) {
+  return JSON.parse(readFileSync(filePath, 'utf8'));
+}
+
+/** A file of the content host. The feed is a fixture, as of `TEST_NOW`. */
 export function readPublicJson(relativePath: string) {
-  return JSON.parse(readFileSync(`content/public/${relativePath}`, 'utf8'));
+  const directory = relativePath === 'officeholders.json' ? 'test/fixtures' : 'content/public';
+  return readJson(`${directory}/${relativePath}`);
+}
+
+/** The feed that ships, for the tests of the data itself. */
+export function readPublishedFeed() {
+  return readJson('content/public/officeholders.json');
 }
 
 const BANKS: Record<string, Question[]> = {

@@ -1,7 +1,7 @@
 import { gradeAnswer } from '@/domain/grading/grade-answer';
 import type { Question, Role } from '@/domain/questions/question';
-import bundledFeed from '@content/officeholders.json';
 import questions from '@content/questions/2008.json';
+import { readPublishedFeed } from '@test/test-content';
 
 import { JURISDICTIONS } from './jurisdictions';
 import {
@@ -13,7 +13,7 @@ import { resolveQuestion } from './resolve-question';
 
 const TODAY = '2027-01-09';
 
-const feed = officeholderFeedSchema.parse(bundledFeed);
+const feed = officeholderFeedSchema.parse(readPublishedFeed());
 
 function resolveOfficeQuestion(role: Role, jurisdiction: string, date = TODAY) {
   const [state, district = null] = jurisdiction.split('-');

@@ -1,5 +1,5 @@
 import type { Role } from '@/domain/questions/question';
-import bundledFeed from '@content/officeholders.json';
+import { readPublishedFeed } from '@test/test-content';
 
 import { JURISDICTIONS, listDistricts } from './jurisdictions';
 import { officeholderFeedSchema, selectCurrentOfficeholders } from './officeholder';
@@ -7,7 +7,7 @@ import { resolveRole } from './resolve-question';
 
 const FIRST_DAY_OF_CONGRESS = '2027-01-03';
 
-const feed = officeholderFeedSchema.parse(bundledFeed);
+const feed = officeholderFeedSchema.parse(readPublishedFeed());
 
 function listAnswers(role: Role, state: string, date: string, district: string | null = null) {
   const currentOfficeholders = selectCurrentOfficeholders(feed, date);
