@@ -20,6 +20,7 @@ runScript(async () => {
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
     stdio: 'inherit',
     env: {
+      // The app uses no Expo account or hosted service.
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       ...process.env,

@@ -72,6 +72,12 @@ describe('loadQuestions', () => {
     );
   });
 
+  it('names an empty file', () => {
+    editSource(() => '');
+
+    expect(() => loadQuestions(sourceDirectory)).toThrow('2025.yaml: has no entries');
+  });
+
   it('names the line of a syntax error', () => {
     editSource((text) => text.replace('- number: 1\n', '- number: 1: 2\n'));
 

@@ -19,6 +19,9 @@ export function readYamlFile<Value>(
     throw new InputError(`${filePath}: ${syntaxError.message}`);
   }
   const document: unknown = yamlDocument.toJS();
+  if (document === null) {
+    throw new InputError(`${filePath}: has no entries; lines must end in LF or CRLF`);
+  }
   const result = schema.safeParse(document);
   if (result.success) {
     return result.data;

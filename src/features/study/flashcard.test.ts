@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import { createReviewCard } from '@test/deck-fixtures';
 import { advanceTime } from '@test/launch-app';
@@ -9,6 +10,7 @@ import { getControl, press } from '@test/user-actions';
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn().mockResolvedValue(undefined),
+  performAndroidHapticsAsync: jest.fn().mockResolvedValue(undefined),
 }));
 
 /** Two taps 150 ms apart. The second lands on the button that replaced the first. */
@@ -80,11 +82,12 @@ describe('the grade buttons', () => {
   it('give haptic feedback', async () => {
     await startStudy({ 1: null });
     await press('Reveal answer');
-    jest.mocked(impactAsync).mockClear();
+    const playHaptic = Platform.OS === 'android' ? performAndroidHapticsAsync : impactAsync;
+    jest.mocked(playHaptic).mockClear();
 
     await press(/^Good,/);
 
-    expect(impactAsync).toHaveBeenCalledTimes(1);
+    expect(playHaptic).toHaveBeenCalledTimes(1);
   });
 });
 
