@@ -19,12 +19,12 @@ export function readYamlFile<Value>(
     throw new InputError(`${filePath}: ${syntaxError.message}`);
   }
   const document: unknown = yamlDocument.toJS();
-  if (document === null) {
-    throw new InputError(`${filePath}: has no entries; lines must end in LF or CRLF`);
-  }
   const result = schema.safeParse(document);
   if (result.success) {
     return result.data;
+  }
+  if (document === null) {
+    throw new InputError(`${filePath}: has no entries; lines must end in LF or CRLF`);
   }
   const lines = result.error.issues.map(({ path: [entryKey, ...fieldPath], message }) => {
     const entry = entryKey === undefined ? '' : formatEntry(entryKey, document);
