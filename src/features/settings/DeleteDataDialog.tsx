@@ -41,7 +41,7 @@ export function DeleteDataDialog({ onClose }: { onClose: () => void }): ReactNod
       <View>
         <AppText variant="strong">We keep</AppText>
         <AppText>
-          Your purchase and your test version. You do not get another free interview.
+          Your purchase and your test version. A used free interview does not come back.
         </AppText>
       </View>
       {status === 'failed' && (
