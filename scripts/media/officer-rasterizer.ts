@@ -69,14 +69,18 @@ function createPoseSvg(artworkSvg: string, pose: OfficerPose, region: Region): s
 export function createOfficerRasterizer(artworkSvg: string): OfficerRasterizer {
   assertAnimatedElements(artworkSvg);
 
-  function rasterize(pose: OfficerPose, region: Region, format: 'png' | 'raw'): Promise<Buffer> {
+  function rasterizeRegion(
+    pose: OfficerPose,
+    region: Region,
+    format: 'png' | 'raw',
+  ): Promise<Buffer> {
     const svg = Buffer.from(createPoseSvg(artworkSvg, pose, region));
     return sharp(svg).removeAlpha().toFormat(format).toBuffer();
   }
 
   return {
-    rasterizePoster: () => rasterize(RESTING_POSE, FRAME_REGION, 'png'),
-    rasterizeHead: memoize((pose: OfficerPose) => rasterize(pose, HEAD_REGION, 'raw'), {
+    rasterizePoster: () => rasterizeRegion(RESTING_POSE, FRAME_REGION, 'png'),
+    rasterizeHead: memoize((pose: OfficerPose) => rasterizeRegion(pose, HEAD_REGION, 'raw'), {
       getCacheKey: (pose) => JSON.stringify(pose),
     }),
   };

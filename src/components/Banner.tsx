@@ -1,11 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrow } from '@/hooks/use-is-narrow';
-import { BANNER_GRADIENT, colors } from '@/theme/colors';
+import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/layout';
 
+import { BannerGradient } from './BannerGradient';
 import { Mascot, type MascotPose } from './Mascot';
 
 const HIGHLIGHT_SCALE = 1.55;
@@ -20,12 +20,7 @@ export function Banner({ pose, action, children }: BannerProps): ReactNode {
   const mascotSize = useIsNarrow() ? 84 : 124;
 
   return (
-    <LinearGradient
-      colors={BANNER_GRADIENT}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={styles.banner}
-    >
+    <BannerGradient style={styles.banner}>
       <View style={styles.content}>
         <View style={styles.mascot}>
           <View style={styles.highlight} />
@@ -34,7 +29,7 @@ export function Banner({ pose, action, children }: BannerProps): ReactNode {
         <View style={styles.text}>{children}</View>
       </View>
       {action}
-    </LinearGradient>
+    </BannerGradient>
   );
 }
 

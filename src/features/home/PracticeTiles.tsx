@@ -8,11 +8,11 @@ import type { IconName } from '@/components/Icon';
 import { Illustration, type IllustrationName } from '@/components/Illustration';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
-import { getFullInterviewAccess, type FullInterviewAccess } from '@/domain/billing/entitlement';
+import type { FullInterviewAccess } from '@/domain/billing/entitlement';
 import { QUICK_QUESTION_COUNT } from '@/domain/interview/interview';
 import { TEST_RULES, type TestVersion } from '@/domain/questions/test-version';
-import { useEntitlementStore } from '@/hooks/app-context';
 import { useFontScale } from '@/hooks/use-font-scale';
+import { useFullInterviewAccess } from '@/hooks/use-full-interview-access';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
 import { useRequestRound } from '@/hooks/use-request-round';
 import { spacing } from '@/theme/layout';
@@ -72,7 +72,7 @@ function PracticeTile({
 }
 
 export function PracticeTiles({ testVersion }: { testVersion: TestVersion }): ReactNode {
-  const access = useEntitlementStore((state) => getFullInterviewAccess(state.entitlement));
+  const access = useFullInterviewAccess();
   const requestRound = useRequestRound();
 
   return (

@@ -1,12 +1,12 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { BannerGradient } from '@/components/BannerGradient';
 import { OfficerPoster } from '@/components/OfficerPoster';
 import { useFontScale } from '@/hooks/use-font-scale';
 import { useIsNarrow } from '@/hooks/use-is-narrow';
-import { BANNER_GRADIENT, colors } from '@/theme/colors';
+import { colors } from '@/theme/colors';
 import { radius, spacing } from '@/theme/layout';
 
 /** At the default text size. With less room Replay moves to its own line. */
@@ -32,12 +32,7 @@ export function AudioStage({
   const idleCaption = hasVideoFailed ? 'No video right now. Audio only.' : 'Take your time';
 
   return (
-    <LinearGradient
-      colors={BANNER_GRADIENT}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={[styles.stage, isSmall && styles.row]}
-    >
+    <BannerGradient style={[styles.stage, isSmall && styles.row]}>
       <View style={[styles.ring, isSpeaking && styles.speakingRing]}>
         <View style={[styles.portrait, { width: portraitSize, height: portraitSize }]}>
           <View style={styles.closeUp}>
@@ -54,7 +49,7 @@ export function AudioStage({
         </AppText>
       </View>
       {replayButton}
-    </LinearGradient>
+    </BannerGradient>
   );
 }
 

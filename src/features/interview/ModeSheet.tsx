@@ -10,17 +10,17 @@ import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { SpeechNotice } from '@/components/SpeechNotice';
 import { Stack } from '@/components/Stack';
-import { getFullInterviewAccess } from '@/domain/billing/entitlement';
 import type { InterviewKind } from '@/domain/interview/interview';
-import { useEntitlementStore, useModeSheetStore, useSettingsStore } from '@/hooks/app-context';
+import { useModeSheetStore, useSettingsStore } from '@/hooks/app-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useFullInterviewAccess } from '@/hooks/use-full-interview-access';
 import { useSpeechAvailability } from '@/hooks/use-speech-availability';
 
 import { useStartRound } from './use-start-round';
 
 function ModeSheet({ kind }: { kind: InterviewKind }): ReactNode {
   const closeSheet = useModeSheetStore((state) => state.closeSheet);
-  const access = useEntitlementStore((state) => getFullInterviewAccess(state.entitlement));
+  const access = useFullInterviewAccess();
   const lastMode = useSettingsStore((state) => state.settings.spokenMode);
   const [selectedMode, setSelectedMode] = useState(lastMode);
   const speech = useSpeechAvailability();

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { getFullInterviewAccess } from '@/domain/billing/entitlement';
-import { useEntitlementStore } from '@/hooks/app-context';
+import { useFullInterviewAccess } from '@/hooks/use-full-interview-access';
 import { useRequestRound } from '@/hooks/use-request-round';
 
 const MESSAGE = 'Your scores show up here after your first interview.';
 
 export function EmptyProgress(): ReactNode {
-  const access = useEntitlementStore((state) => getFullInterviewAccess(state.entitlement));
+  const access = useFullInterviewAccess();
   const requestRound = useRequestRound();
 
   return (

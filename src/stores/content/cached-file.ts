@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { noop } from 'es-toolkit';
 
 import { readCacheEntry, writeCacheEntry, type CacheEntry } from './content-cache';
 import type { ContentFile } from './content-files';
@@ -64,7 +65,7 @@ export async function loadCachedFile<Item>(
       }
       isRefreshing = true;
       // A failure keeps the current copy, and the next launch or foreground tries again.
-      await downloadItems(now, onChange).catch(() => undefined);
+      await downloadItems(now, onChange).catch(noop);
       isRefreshing = false;
     },
   };

@@ -19,6 +19,7 @@ import {
 } from '@/domain/interview/interview-answer';
 import {
   createInterviewHistory,
+  extendHistory,
   type InterviewHistory,
 } from '@/domain/interview/interview-history';
 import type { TestVersion } from '@/domain/questions/test-version';
@@ -26,7 +27,6 @@ import type { TestVersion } from '@/domain/questions/test-version';
 import type { EntitlementState } from '../entitlement-store';
 import type { StoreContext } from '../store-context';
 import type { StudyState } from '../study-store';
-import { extendHistory } from './extend-history';
 import { loadGapIndex, writeGapIndex } from './gap-index';
 import { loadInterviewIndex, writeLastPage } from './interview-index';
 import {
